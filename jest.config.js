@@ -1,0 +1,18 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+const esModules = ['@noble', 'p-limit', 'yocto-queue', 'entities', 'react-native-tcp-socket'];
+
+const inNode = (name) => ({
+  displayName: name,
+  testEnvironment: 'node',
+  roots: [`<rootDir>/test/${name}`],
+  moduleNameMapper,
+  transform: { '\\.[mc]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${esModules.join('|')})/)`],
+});
+
+module.exports = { testTimeout: 60_000, projects: [inNode('unit'), inNode('integration')] };
