@@ -4,7 +4,16 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
-const esModules = ['@noble', 'p-limit', 'yocto-queue', 'entities', 'react-native-tcp-socket'];
+const esModules = [
+  '@noble',
+  '@peculiar',
+  'asn1js',
+  'set-cookie-parser',
+  'p-limit',
+  'yocto-queue',
+  'entities',
+  'react-native-tcp-socket',
+];
 
 const inNode = (name) => ({
   displayName: name,

@@ -16,6 +16,16 @@ export const connectionFailures = defineStrings({
     needsFullBuild:
       'FTP and self-signed certificates need a full build of Hostkeel. This preview reaches only panels with a valid certificate.',
     replyTooLarge: 'The server’s reply is larger than %{limit}, so it was refused.',
+    unreachable:
+      '%{host} could not be reached on port %{port}. Check your connection and try again.',
+    certificateMismatch:
+      'A transfer with %{host} showed a different certificate, so it was stopped.',
+    cannotListen: 'This phone could not open a port for active FTP. Turn passive mode on.',
+    uploadNeedsFullBuild: 'Uploads larger than %{limit} need a full build of Hostkeel.',
+    sourceChanged:
+      'The file changed while it was being sent, so the upload was stopped. Try again.',
+    unsendable: 'The username or token has a character that cannot be sent. Type it again.',
+    replyDamaged: 'The reply from %{host} could not be read. Check the port and try again.',
     cancelled: 'Cancelled.',
     storageUnreadable:
       'The data saved on this phone could not be read, and was left untouched. If you went back to an older Hostkeel, update it.',
@@ -36,6 +46,19 @@ export const connectionFailures = defineStrings({
     needsFullBuild:
       'El FTP y los certificados autofirmados necesitan una versión completa de Hostkeel. Esta vista previa solo llega a paneles con un certificado válido.',
     replyTooLarge: 'La respuesta del servidor supera %{limit}, así que se rechazó.',
+    unreachable:
+      'No se pudo conectar con %{host} en el puerto %{port}. Revisa tu conexión e inténtalo de nuevo.',
+    certificateMismatch:
+      'Una transferencia con %{host} mostró otro certificado, así que se detuvo.',
+    cannotListen:
+      'Este teléfono no pudo abrir un puerto para el FTP activo. Activa el modo pasivo.',
+    uploadNeedsFullBuild:
+      'Las subidas de más de %{limit} necesitan una versión completa de Hostkeel.',
+    sourceChanged:
+      'El archivo cambió mientras se enviaba, así que se detuvo la subida. Inténtalo de nuevo.',
+    unsendable:
+      'El usuario o el token tiene un carácter que no se puede enviar. Escríbelo de nuevo.',
+    replyDamaged: 'No se pudo leer la respuesta de %{host}. Revisa el puerto e inténtalo de nuevo.',
     cancelled: 'Cancelado.',
     storageUnreadable:
       'No se pudieron leer los datos guardados en este teléfono y se dejaron intactos. Si volviste a una versión anterior de Hostkeel, actualízala.',
