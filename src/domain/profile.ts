@@ -33,3 +33,11 @@ export interface Secrets {
   /** A token is no FTP password, so a token profile may keep one beside it. */
   ftpPassword: string | null;
 }
+
+export interface SavedSecrets extends Secrets {
+  /**
+   * Why the secret is not sent unasked. A refused one is kept all the same: a lock-out looks just
+   * like a wrong password, and a token cannot be looked up again.
+   */
+  askFirst: 'refused' | 'twoFactor' | null;
+}
