@@ -7,7 +7,7 @@ import { Failure, failedWith } from '@/domain/failure';
 import type { AuthMode } from '@/domain/profile';
 import type { ByteSink } from '@/platform/bytes.types';
 
-import type { Https, HttpsRequest } from './http';
+import type { Https, HttpsRequest } from '../transport/https';
 import { encodeCall, formPost, type PanelCall } from './call';
 import { type Envelope, readEnvelope } from './envelopes';
 import { envelopeOf, explainReply, jsonOf, refuseSiblingPort } from './replies';
@@ -90,7 +90,8 @@ export function createChannel(options: ChannelOptions) {
       try {
         return await send(pass, call, { ...extra, repeatable: false });
       } catch (error) {
-        const lost = failedWith(error, 'timeout', 'connectionLost');
+        if (extra.signal?.aborted) throw error;
+        const lost = failedWith(error, 'timeout', 'connectionLost', 'cancelled');
         const garbled = failedWith(error, 'serverError', 'replyNotUnderstood', 'replyTooLarge');
         throw lost || garbled ? new Failure('outcomeUnknown') : error;
       }

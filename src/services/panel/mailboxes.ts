@@ -7,7 +7,7 @@ import { BYTES_PER_MB } from '@/i18n/format';
 import { type Params, uapi } from './call';
 import { type PanelClient, unlessRefused } from './client';
 import { writePassword } from './passwordStrength';
-import { flag, limit, number } from './values';
+import { flag, limit } from './values';
 
 const NO_CAP_MB = 2 ** 32;
 

@@ -1,7 +1,7 @@
 import type { Endpoint } from '@/domain/certificate';
 import { Failure, type FailureKind } from '@/domain/failure';
 
-import type { HttpsResponse } from './http';
+import type { HttpsReply } from '../transport/https';
 import { type Envelope, readEnvelope } from './envelopes';
 
 const BOT_FILTER = /bot-protection|<title>\s*(one moment, please|just a moment)/i;
@@ -18,7 +18,7 @@ export function refuseSiblingPort({ port }: Endpoint) {
   if (sibling) throw new Failure(sibling.kind, { values: { port } });
 }
 
-export function jsonOf(reply: HttpsResponse): unknown {
+export function jsonOf(reply: HttpsReply): unknown {
   try {
     return JSON.parse(reply.text);
   } catch {
@@ -26,7 +26,7 @@ export function jsonOf(reply: HttpsResponse): unknown {
   }
 }
 
-function kindOf({ status, headers, setCookies, text }: HttpsResponse): FailureKind {
+function kindOf({ status, headers, setCookies, text }: HttpsReply): FailureKind {
   if (headers['cf-mitigated'] || BOT_FILTER.test(text)) return 'botFilter';
   const sets = (cookie: string) => setCookies.some((line) => line.startsWith(cookie));
   const sibling = SIBLINGS.find(({ cookie }) => sets(cookie));
@@ -40,11 +40,11 @@ function kindOf({ status, headers, setCookies, text }: HttpsResponse): FailureKi
 }
 
 /** Why a reply is not the one that the panel would give. */
-export const explainReply = (reply: HttpsResponse, { host, port }: Endpoint) =>
+export const explainReply = (reply: HttpsReply, { host, port }: Endpoint) =>
   new Failure(kindOf(reply), { values: { host, port, status: reply.status } });
 
 /** An envelope, even one that refuses the call, shows that the login was accepted. */
-export function envelopeOf(reply: HttpsResponse, endpoint: Endpoint): Envelope {
+export function envelopeOf(reply: HttpsReply, endpoint: Endpoint): Envelope {
   const envelope = reply.status === 200 ? readEnvelope(jsonOf(reply)) : null;
   if (!envelope) throw explainReply(reply, endpoint);
   return envelope;
