@@ -1,0 +1,17 @@
+import { call, defineModule } from '../module';
+
+export default defineModule({
+  uapi: {
+    'Ftp::get_ftp_daemon_info': call({
+      run(account, _params, { ftp }) {
+        const name = account.hasFtp && ftp ? ftp.kind : '';
+        const supports = { quota: Number(name === 'pure-ftpd'), login_without_domain: 0 };
+        return { enabled: name ? 1 : 0, name, supports };
+      },
+    }),
+
+    'Ftp::get_port': call({
+      run: (_account, _params, { ftp }) => ({ port: String(ftp?.port ?? 21) }),
+    }),
+  },
+});
