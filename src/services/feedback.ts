@@ -1,0 +1,30 @@
+import { Failure, toFailure } from '@/domain/failure';
+import type { Feedback, FeedbackSettings } from '@/domain/feedback';
+
+const TIMEOUT_MS = 20_000;
+
+/** Resolves only once the message is stored. Every cause of failure is the same to the sender. */
+export async function sendFeedback({ url, key }: FeedbackSettings, feedback: Feedback) {
+  if (!url || !key) throw new Failure('unexpected');
+  try {
+    // Loaded here to keep the SDK out of start-up.
+    const { createClient } = await import('@supabase/supabase-js');
+    const { functions } = createClient(url, key, {
+      auth: { persistSession: false, autoRefreshToken: false, detectSessionInUrl: false },
+    });
+    const { data } = await functions.invoke<{ stored?: boolean }>('submit-feedback', {
+      timeout: TIMEOUT_MS,
+      body: {
+        message: feedback.message,
+        reply_email: feedback.replyEmail,
+        app_version: feedback.appVersion,
+        platform: feedback.platform,
+        created_at: feedback.createdAt.toISOString(),
+      },
+    });
+    // A 200 alone could be a Wi-Fi sign-in page.
+    if (!data?.stored) throw new Failure('unexpected');
+  } catch (error) {
+    throw toFailure(error);
+  }
+}
