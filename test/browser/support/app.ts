@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import type { Profile } from '@/domain/profile';
+import type { Language } from '@/i18n';
+import { createStorage } from '@/services/storage';
+import type { Preview } from '@dev/preview/server';
+import type { Sandbox } from '@dev/sandbox';
+import type { AccountName } from '@dev/sandbox/logins';
+
+import { createLocators } from './locators';
+import { pinSandbox, profileFor, secretFor } from './profiles';
+
+export interface Seed extends Partial<Profile> {
+  /** Uses the panel port whose certificate is valid, and so the system's HTTPS. */
+  trustedPort?: boolean;
+  /** False leaves the self-signed certificate for the owner to judge. */
+  pinned?: boolean;
+  language?: Language;
+}
+
+export type App = ReturnType<typeof createApp>;
+
+/** Drives the app as its owner would. `language` is the device's. */
+export function createApp(page: Page, sandbox: Sandbox, preview: Preview, language: Language) {
+  const locators = createLocators(page, () => language);
+  const { press, fill, heading, button } = locators;
+
+  const plain = {
+    getItem: (key: string) => page.evaluate((name) => localStorage.getItem(name), key),
+    setItem: (...item: [string, string]) =>
+      page.evaluate((pair) => localStorage.setItem(...pair), item),
+    removeItem: (key: string) => page.evaluate((name) => localStorage.removeItem(name), key),
+  };
+  const storage = createStorage({ plain, secure: plain });
+
+  /** Launches the app. With nothing seeded before, this is a fresh install. */
+  const start = async () => void (await page.goto(preview.url));
+
+  /** Saves a profile without its secret, while the app is closed. */
+  async function seed(name: AccountName, options: Seed = {}): Promise<Profile> {
+    const { trustedPort, pinned = true, language: chosen, ...changes } = options;
+    const panelPort = trustedPort ? sandbox.trustedPort : sandbox.panelPort;
+    const profile = profileFor(sandbox, name, { panelPort, ...changes });
+
+    // Any page of the app's origin gives its storage; this one runs none of its code.
+    await page.goto(`${preview.url}/metadata.json`);
+    await storage.profiles.update((all) => [...all, profile]);
+    if (pinned) await pinSandbox(sandbox, profile, storage.trust(profile.id));
+    if (chosen) {
+      language = chosen;
+      await storage.preferences.update((others) => ({ ...others, language }));
+    }
+    return profile;
+  }
+
+  /** From the list of servers to the dashboard. */
+  async function signIn(profile: Profile) {
+    await press(profile.label);
+    await fill(
+      profile.authMode === 'token' ? 'API token' : 'Password',
+      secretFor(sandbox, profile),
+    );
+    await press('Sign in');
+    await heading('Manage').waitFor();
+  }
+
+  return {
+    ...locators,
+    page,
+    start,
+    seed,
+    signIn,
+    section: (name: string) => button(name).click(),
+
+    async open(name: AccountName, options?: Seed): Promise<Profile> {
+      const profile = await seed(name, options);
+      await start();
+      await signIn(profile);
+      return profile;
+    },
+
+    /** Airplane mode. The page cannot be reloaded while it is on. */
+    async setOffline(offline: boolean) {
+      preview.setOnline(!offline);
+      await page.context().setOffline(offline);
+      await page.waitForFunction((online) => navigator.onLine === online, !offline);
+      // NetInfo listens for this event alone, and Chromium does not always send it.
+      await page.evaluate(`navigator.connection.dispatchEvent(new Event('change'))`);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import type { TrustRecords } from '@/domain/certificate';
+import type { Profile } from '@/domain/profile';
+import { readCertificate } from '@/services/transport/readCertificate';
+import { nodeNetwork } from '@dev/nodeNetwork';
+import type { Sandbox } from '@dev/sandbox';
+import { logins, type AccountName } from '@dev/sandbox/logins';
+
+export function profileFor(
+  sandbox: Sandbox,
+  name: AccountName,
+  changes: Partial<Profile>,
+): Profile {
+  const { label, username, authMode } = logins[name];
+  return {
+    id: randomUUID(),
+    label,
+    username,
+    authMode,
+    host: sandbox.host,
+    panelPort: sandbox.panelPort,
+    // Nothing listens on port 1, as on a host with FTP off.
+    ftpPort: sandbox.ftpPort ?? 1,
+    ftpHost: null,
+    ftpPassive: true,
+    ftpTls: true,
+    fileRoute: null,
+    rememberSecret: true,
+    providerEmail: null,
+    lastUsedAt: null,
+    createdAt: new Date(),
+    ...changes,
+  };
+}
+
+export function secretFor({ accounts }: Sandbox, { username, authMode }: Profile): string {
+  return accounts[username as AccountName][authMode];
+}
+
+/** As if the owner had trusted the self-signed certificate, on the panel and on FTP. */
+export async function pinSandbox(sandbox: Sandbox, profile: Profile, trust: TrustRecords) {
+  const { host, panelPort } = sandbox;
+  const socket = await nodeNetwork().sockets.connect({ host, port: panelPort }, 20_000);
+  const certificate = readCertificate((await socket.upgrade(host)).der);
+  socket.destroy();
+  for (const endpoint of [
+    { host: profile.host, port: panelPort },
+    { host: profile.ftpHost ?? profile.host, port: profile.ftpPort },
+  ]) {
+    await trust.keep({ ...endpoint, trustedBy: 'owner', certificate });
+  }
+}
