@@ -41,7 +41,8 @@ export function createPanelClient(options: ChannelOptions & { credential: Creden
   const channel = createChannel(options);
   let accepted = false;
   let failedProof: unknown;
-  let downloadPass: Promise<Pass> | undefined;
+  let downloadPass: Pass | undefined;
+  let loggingIn: Promise<Pass> | undefined;
 
   async function exchange(verb: 'read' | 'write', call: PanelCall): Promise<unknown> {
     const failedBefore = failedProof;
@@ -111,14 +112,17 @@ export function createPanelClient(options: ChannelOptions & { credential: Creden
 
     async download(absolutePath, sink, { signal } = {}) {
       requirePassword();
-      const reused = downloadPass !== undefined;
-      const pass = (downloadPass ??= logInForDownloads());
+      const kept = downloadPass;
+      const pass =
+        kept ?? (await (loggingIn ??= logInForDownloads().finally(() => (loggingIn = undefined))));
+      downloadPass = pass;
       try {
-        await channel.download(await pass, absolutePath, sink, signal);
+        await channel.download(pass, absolutePath, sink, signal);
       } catch (error) {
-        if (downloadPass === pass && !failedWith(error, 'notFound')) downloadPass = undefined;
-        // A cookie is tied to the phone's address, so it dies with a change of network.
-        if (!reused || !failedWith(error, 'downloadRefused')) throw error;
+        if (!failedWith(error, 'downloadRefused')) throw error;
+        if (downloadPass === pass) downloadPass = undefined;
+        if (!kept) throw error;
+        // A cookie is tied to the phone's address, so a kept one dies with a change of network.
         await panel.download(absolutePath, sink, { signal });
       }
     },
