@@ -38,6 +38,35 @@ export interface Listing {
   behindLink?: boolean;
 }
 
+export interface Cancellable {
+  /** Aborting rejects the call with `cancelled`. */
+  signal?: AbortSignal;
+}
+
+export function throwIfCancelled(signal?: AbortSignal) {
+  if (signal?.aborted) throw new Failure('cancelled');
+}
+
+export interface TransferOptions extends Cancellable {
+  /** Called for every piece that moves. */
+  onProgress?(doneBytes: number, totalBytes: number): void;
+}
+
+export interface ListOptions {
+  /**
+   * By default a time is right to the minute, or to the day once it is six months old. `rough`
+   * spends no round trip on the server's time zone; `exact` spends one on old files' minutes.
+   */
+  times?: 'rough' | 'exact';
+}
+
+export interface GetOptions extends Cancellable {
+  /** The first byte wanted. */
+  offset?: number;
+  /** About how many bytes will come. A short transfer need not queue behind long ones. */
+  expectedBytes?: number;
+}
+
 /** A failure whose words name the file. */
 export const fileFailure = (kind: FailureKind, path: string, detail: FailureDetail = {}) =>
   new Failure(kind, { ...detail, values: { name: showName(path), ...detail.values } });

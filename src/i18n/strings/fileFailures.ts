@@ -8,6 +8,8 @@ export const fileFailures = defineStrings({
     ftpDataNotSecured:
       'The server would not encrypt the transfer, so it was stopped. Use the panel for files instead.',
     ftpBusy: 'The server has too many FTP connections. Close other FTP apps and try again.',
+    ftpUnavailable: 'The FTP server is not taking logins right now. Try again later.',
+    listingCut: '%{name} holds more items than the server will list. Delete or move some first.',
     ftpNoPassword: 'An API token does not work for FTP. Add an FTP password to this server.',
     ftpPasswordRefused: 'The server did not accept the FTP password.',
     passiveDataFailed:
@@ -22,10 +24,13 @@ export const fileFailures = defineStrings({
     notAFolder: '%{name} is not a folder.',
     cannotReplace: '%{name} already exists and cannot be replaced by this. Choose another name.',
     intoItself: '%{name} cannot go inside itself.',
-    folderIsLink: '%{name} is a link to another folder, so it was not emptied.',
+    folderIsLink: '%{name} is a link to another folder. Go to that folder itself.',
     linkUnresolved:
       '%{name} is a link, and where it leads is unknown. Open the file that it points to instead.',
     fileTooLarge: '%{name} is larger than %{limit}. Download it instead.',
+    notUtf8: '%{name} is not UTF-8 text. Saving it here would damage it, so it is read-only.',
+    notTried: 'The job stopped before it got to this item.',
+    homeNotEmptied: 'The home folder holds the whole account, so it cannot be emptied.',
     binaryFile: '%{name} is not a text file. Download it instead.',
     tokenDownloadLimit:
       'An API token reads files up to %{limit}. For %{name}, add an FTP password or sign in with the password.',
@@ -50,6 +55,9 @@ export const fileFailures = defineStrings({
       'El servidor no quiso cifrar la transferencia, así que se detuvo. Usa el panel para los archivos.',
     ftpBusy:
       'El servidor tiene demasiadas conexiones FTP. Cierra otras apps de FTP e inténtalo de nuevo.',
+    ftpUnavailable: 'El servidor FTP no acepta accesos ahora. Inténtalo más tarde.',
+    listingCut:
+      '%{name} tiene más elementos de los que el servidor muestra. Elimina o mueve algunos primero.',
     ftpNoPassword: 'Un token de API no sirve para FTP. Añade una contraseña FTP a este servidor.',
     ftpPasswordRefused: 'El servidor no aceptó la contraseña FTP.',
     passiveDataFailed:
@@ -65,10 +73,13 @@ export const fileFailures = defineStrings({
     notAFolder: '%{name} no es una carpeta.',
     cannotReplace: '%{name} ya existe y no se puede reemplazar con esto. Elige otro nombre.',
     intoItself: '%{name} no puede ir dentro de sí mismo.',
-    folderIsLink: '%{name} es un enlace a otra carpeta, así que no se vació.',
+    folderIsLink: '%{name} es un enlace a otra carpeta. Ve a esa carpeta directamente.',
     linkUnresolved:
       '%{name} es un enlace y no se sabe adónde lleva. Abre el archivo al que apunta.',
     fileTooLarge: '%{name} supera %{limit}. Descárgalo.',
+    notUtf8: '%{name} no es texto UTF-8. Guardarlo aquí lo dañaría, así que es de solo lectura.',
+    notTried: 'La tarea se detuvo antes de llegar a este elemento.',
+    homeNotEmptied: 'La carpeta de inicio contiene toda la cuenta, así que no se puede vaciar.',
     binaryFile: '%{name} no es un archivo de texto. Descárgalo.',
     tokenDownloadLimit:
       'Un token de API lee archivos de hasta %{limit}. Para %{name}, añade una contraseña FTP o entra con la contraseña.',

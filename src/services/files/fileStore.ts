@@ -1,26 +1,8 @@
-import type { Failure } from '@/domain/failure';
-import type { Listing, RemoteFile } from '@/domain/file';
+import { type Failure, toFailure } from '@/domain/failure';
+import type { Cancellable, GetOptions, Listing, ListOptions, RemoteFile } from '@/domain/file';
 import type { ByteSink, ByteSource } from '@/platform/bytes.types';
 
-export interface Cancellable {
-  /** Aborting rejects the call with `cancelled`. */
-  signal?: AbortSignal;
-}
-
-export interface ListOptions {
-  /**
-   * By default a time is right to the minute, or to the day once it is six months old. `rough`
-   * spends no round trip on the server's time zone; `exact` spends one on old files' minutes.
-   */
-  times?: 'rough' | 'exact';
-}
-
-export interface GetOptions extends Cancellable {
-  /** The first byte wanted. */
-  offset?: number;
-  /** About how many bytes will come. A short transfer need not queue behind long ones. */
-  expectedBytes?: number;
-}
+export type Removable = Pick<RemoteFile, 'path' | 'isDir'>;
 
 /** Null where the item at that position went well. */
 export type Outcomes = (Failure | null)[];
@@ -34,6 +16,8 @@ export type Outcomes = (Failure | null)[];
 export interface FileStore {
   /** How many calls are worth making at once. Over FTP they share one round trip. */
   readonly concurrency: number;
+  /** An unguessable path in the same folder as `path`. */
+  temporaryBeside(path: string): string;
   /** Fails with `notFound` when there is no such folder. */
   list(folder: string, options?: ListOptions): Promise<Listing>;
   /** The entry itself, never what it links to, with its exact time. Null when it is not there. */
@@ -48,7 +32,9 @@ export interface FileStore {
   /** The server may apply another mode than the one asked for. */
   chmod(path: string, mode: string): Promise<void>;
   /** Deletes files, links and empty folders. Any other folder gives `folderNotEmpty`. */
-  remove(files: RemoteFile[]): Promise<Outcomes>;
+  remove(files: Removable[]): Promise<Outcomes>;
   /** Deletes folders with their contents too. Only where the server does that by itself. */
-  removeWhole?(files: RemoteFile[]): Promise<Outcomes>;
+  removeWhole?(files: Removable[]): Promise<Outcomes>;
 }
+
+export const outcomeOf = (work: Promise<unknown>) => work.then(() => null, toFailure);

@@ -1,0 +1,110 @@
+import { failedWith } from '@/domain/failure';
+import { fileFailure, type GetOptions, throwIfCancelled } from '@/domain/file';
+import { parentPath, showName } from '@/domain/remotePath';
+import { BYTES_PER_MB, formatBytes } from '@/i18n/format';
+import type { ByteSink } from '@/platform/bytes.types';
+
+import { fileop, makeFolder, movePath, readFileBytes, uploadFile } from '../panel/fileman';
+import type { FileStore } from './fileStore';
+import { explainWrite, type PanelFolders } from './panelFolders';
+import { removeThroughPanel } from './panelRemoval';
+import { type RandomBytes, temporaryPaths } from './temporaryPath';
+
+// The panel has no ranges, and hands a token a file only whole, inside one JSON reply.
+const MAX_WHOLE_READ_BYTES = 20 * BYTES_PER_MB;
+
+function skipping(bytes: number, sink: ByteSink): ByteSink {
+  let left = bytes;
+  return {
+    async write(chunk) {
+      const rest = chunk.subarray(left);
+      left = Math.max(0, left - chunk.length);
+      if (rest.length > 0) await sink.write(rest);
+    },
+  };
+}
+
+export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes): FileStore {
+  const { panel, locate, list, stat } = folders;
+  const temporaryBeside = temporaryPaths(randomBytes);
+  const remove: FileStore['remove'] = (files) =>
+    removeThroughPanel(folders, files, { withContents: false });
+
+  async function readWithToken(path: string) {
+    const file = await stat(path);
+    if (!file || file.isDir) throw fileFailure(file ? 'notAFile' : 'notFound', path);
+    if (file.size > MAX_WHOLE_READ_BYTES) {
+      const values = { limit: formatBytes(MAX_WHOLE_READ_BYTES) };
+      throw fileFailure('tokenDownloadLimit', path, { values });
+    }
+    const bytes = await readFileBytes(panel, await locate(path));
+    if (!file.isLink && bytes.length < file.size) throw fileFailure('transferIncomplete', path);
+    return bytes;
+  }
+
+  async function get(path: string, sink: ByteSink, { offset = 0, signal }: GetOptions = {}) {
+    if (offset > MAX_WHOLE_READ_BYTES) throw fileFailure('tailNeedsFtp', path);
+    const wanted = skipping(offset, sink);
+    if (panel.authMode === 'password')
+      return panel.download(await locate(path), wanted, { signal });
+    const bytes = await readWithToken(path);
+    throwIfCancelled(signal);
+    await wanted.write(bytes);
+  }
+
+  const move = async (from: string, to: string) =>
+    movePath(panel, await locate(from), await locate(to));
+
+  async function putBack(aside: string, path: string) {
+    try {
+      if (!(await stat(path))) await move(aside, path);
+    } catch {
+      throw fileFailure('originalSetAside', path, { values: { aside: showName(aside) } });
+    }
+  }
+
+  /** For a panel that will not rename over a file. */
+  async function swap(from: string, to: string) {
+    const aside = temporaryBeside(to);
+    try {
+      await move(to, aside);
+      await move(from, to).catch(async (error) => {
+        if (!failedWith(error, 'outcomeUnknown') || (await stat(from))) throw error;
+      });
+    } catch (error) {
+      await putBack(aside, to);
+      throw error;
+    }
+    await remove([{ path: aside, isDir: false }]);
+  }
+
+  async function rename(from: string, to: string) {
+    try {
+      await move(from, to);
+    } catch (error) {
+      if (!failedWith(error, 'refused')) throw error;
+      const [source, obstacle] = await Promise.all([stat(from), stat(to)]);
+      if (!source) throw fileFailure('notFound', from);
+      if (!obstacle || obstacle.isDir || source.isDir) throw error;
+      await swap(from, to);
+    }
+  }
+
+  return {
+    concurrency: 4,
+    temporaryBeside,
+    list,
+    stat,
+    get,
+    rename,
+    remove,
+    removeWhole: (files) => removeThroughPanel(folders, files, { withContents: true }),
+    async put(path, source, options) {
+      // The panel would create a missing folder, and so bring back one that was just deleted.
+      if (!(await stat(parentPath(path)))) throw fileFailure('notFound', parentPath(path));
+      await uploadFile(panel, await locate(path), source, options).catch(explainWrite(path));
+    },
+    mkdir: async (path) => makeFolder(panel, await locate(path)).catch(explainWrite(path)),
+    chmod: async (path, mode) => fileop(panel, 'chmod', [await locate(path)], { metadata: mode }),
+  };
+}
