@@ -4,6 +4,8 @@ import type { FileRoute, Secrets, ServerAddress } from '@/domain/profile';
 import type { Network } from '@/platform/network.types';
 
 import { Credential } from './credential';
+import { type Files, openFiles } from './files/openFiles';
+import type { RandomBytes } from './files/temporaryPath';
 import { changeAccountPassword, type PasswordHolder } from './panel/accountPassword';
 import { createPanelClient, type PanelClient } from './panel/client';
 import { createHttps } from './transport/https';
@@ -15,6 +17,8 @@ export interface ConnectionOptions {
   twoFactorCode?: string;
   network: Network;
   trust: TrustRecords;
+  /** The system's secure source, for temporary file names. */
+  randomBytes: RandomBytes;
   /** The host name that the panel reported, which FTP's certificate is likely to carry. */
   serverName?: () => string | null;
   /** The secret is out of use (`signInRefused`, `passwordUncertain`): ask the owner for it. */
@@ -27,6 +31,7 @@ export interface ConnectionOptions {
 
 export interface Connection {
   panel: PanelClient;
+  files: Files;
   changePassword(current: string, next: string): Promise<void>;
   /** Lends the password once the server has accepted it. A token fails with `needsPassword`. */
   withPassword<T>(use: (password: string) => T | Promise<T>): Promise<T>;
@@ -61,8 +66,20 @@ export function openConnection(options: ConnectionOptions): Connection {
     credential,
   });
 
+  const files = openFiles({
+    address,
+    credential: authMode === 'password' ? credential : ftpCredential,
+    sockets: network.sockets,
+    gate,
+    panel,
+    randomBytes: options.randomBytes,
+    serverName: () => options.serverName?.() ?? null,
+    onRoute: (route) => options.onFileRoute?.(route),
+  });
+
   async function store(changed: Partial<Secrets>) {
     secrets = { ...secrets, ...changed };
+    files.dropIdle();
     await options.onSecretsChanged?.(secrets);
   }
 
@@ -80,6 +97,7 @@ export function openConnection(options: ConnectionOptions): Connection {
 
   return {
     panel,
+    files,
     withPassword,
     changePassword: (current, next) =>
       changeAccountPassword(panel, { current, next }, holderOf(current)),
@@ -88,6 +106,7 @@ export function openConnection(options: ConnectionOptions): Connection {
       credential.stop(closed);
       ftpCredential?.stop(closed);
       https.close();
+      files.close();
     },
   };
 }
