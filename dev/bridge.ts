@@ -1,5 +1,4 @@
 import type { IncomingMessage, Server } from 'node:http';
-import { isIPv4 } from 'node:net';
 import type { Duplex } from 'node:stream';
 
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -13,19 +12,13 @@ import {
   type BridgeRequest,
 } from '@/platform/sockets/bridgeProtocol';
 
+import { loopbackAddress } from './loopback';
 import { nodeNetwork } from './nodeNetwork';
 
 interface BridgeOptions {
   allowsPort(port: number): boolean;
   /** An authority that counts as one of the system's. */
   ca?: string;
-}
-
-/** Found without a look-up, so that no name can lead anywhere else. */
-function loopbackAddress(host: string): string | undefined {
-  if (/(^|\.)localhost$/.test(host)) return '127.0.0.1';
-  const address = host.replace(/^::ffff:|^\[|\]$/g, '');
-  return address === '::1' || (isIPv4(address) && address.startsWith('127.')) ? address : undefined;
 }
 
 function comesFromOwnPage({ headers: { host = '', origin }, socket }: IncomingMessage): boolean {

@@ -1,12 +1,13 @@
 import { fetch } from 'expo/fetch';
-
-import { Failure } from '@/domain/failure';
+import { NativeModules, Platform } from 'react-native';
 
 import type { Network } from './network.types';
+import { createPhoneNetwork } from './sockets/phoneNetwork';
 
-const refuse = () => Promise.reject(new Failure('needsFullBuild'));
-
-export const network: Network = {
-  sockets: { connect: refuse, listen: refuse },
+export const network: Network = createPhoneNetwork({
+  os: Platform.OS,
+  nativeModule: NativeModules.TcpSockets,
+  // On demand, because the library throws as it loads where its native half is missing.
+  loadLibrary: async () => (await import('react-native-tcp-socket')).default,
   fetch: fetch as Network['fetch'],
-};
+});

@@ -39,4 +39,6 @@ export interface Network {
   sockets: Sockets;
   /** The system's HTTPS. */
   fetch: typeof fetch;
+  /** When `fetch` sends a request a second time, unasked. Android does the first, iOS the second. */
+  fetchResendsOn?: 'lostConnection' | 'refusedPassword';
 }

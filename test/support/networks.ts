@@ -1,5 +1,9 @@
 import type { Network } from '@/platform/network.types';
-import { nodeNetwork } from '@dev/nodeNetwork';
 
-/** For `describe.each`: every network that the services must work on. */
-export const networks: [string, (options?: { ca?: string }) => Network][] = [['Node', nodeNetwork]];
+import { phoneNetwork } from './phone';
+
+/** For `describe.each`: the two phones, each down to a double of its native socket module. */
+export const networks: [string, (options?: { ca?: string }) => Network][] = [
+  ['Android', (options) => phoneNetwork('android', options)],
+  ['iOS', (options) => phoneNetwork('ios', options)],
+];
