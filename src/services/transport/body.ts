@@ -10,6 +10,7 @@ export type Body = Pick<ByteSource, 'read'>;
 
 // Gzip expands about a thousandfold at most, so one step never takes more than 8 MB.
 const GUNZIP_STEP_BYTES = 8 * 1024;
+const EMPTY_GZIP_BYTES = 20;
 
 export const tooLarge = (maxBytes: number) =>
   new Failure('replyTooLarge', { values: { limit: formatBytes(maxBytes) } });
@@ -26,20 +27,36 @@ export function capped(body: Body, maxBytes: number): Body {
   };
 }
 
-export function gunzipped(body: Body, damaged: () => Failure): Body {
-  const ready: Uint8Array[] = [];
-  const gunzip = new Gunzip((chunk) => chunk.length > 0 && ready.push(chunk));
-  let packed: Uint8Array | null = new Uint8Array();
+export function inPieces(body: Body, maxBytes: number): Body {
+  let rest: Uint8Array | null = new Uint8Array();
   return {
     async read() {
-      while (ready.length === 0 && packed) {
-        if (packed.length === 0) packed = await body.read();
+      while (rest?.length === 0) rest = await body.read();
+      const piece = rest && rest.subarray(0, maxBytes);
+      rest &&= rest.subarray(maxBytes);
+      return piece;
+    },
+  };
+}
+
+export function gunzipped(body: Body, damaged: () => Failure): Body {
+  const packed = inPieces(body, GUNZIP_STEP_BYTES);
+  const ready: Uint8Array[] = [];
+  const gunzip = new Gunzip((chunk) => chunk.length > 0 && ready.push(chunk));
+  let [packedBytes, ended] = [0, false];
+  return {
+    async read() {
+      while (ready.length === 0 && !ended) {
+        const piece = await packed.read();
+        ended = piece === null;
+        packedBytes += piece?.length ?? 0;
+        // The library takes a stream that stops within its header for an empty one.
+        if (ended && packedBytes > 0 && packedBytes < EMPTY_GZIP_BYTES) throw damaged();
         try {
-          gunzip.push(packed?.subarray(0, GUNZIP_STEP_BYTES) ?? new Uint8Array(), packed === null);
+          gunzip.push(piece ?? new Uint8Array(), ended);
         } catch {
           throw damaged();
         }
-        packed &&= packed.subarray(GUNZIP_STEP_BYTES);
       }
       return ready.shift() ?? null;
     },

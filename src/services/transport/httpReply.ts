@@ -17,7 +17,7 @@ interface HttpReply extends ReplyHead, Body {
 }
 
 /** The most that may arrive with no byte of body in it: headers, chunk sizes, trailers. */
-const MAX_FRAMING_BYTES = 64 * 1024;
+const MAX_FRAMING_BYTES = 16 * 1024;
 
 // The parser counts the whole step that ends a reply against its own 80 KB limit on headers.
 const PARSE_STEP_BYTES = 16 * 1024;
@@ -50,7 +50,7 @@ export async function readReply(wire: Body, host: string): Promise<HttpReply> {
       if (!complete) throw new Failure('replyDamaged', { values: { host } });
     }
     framingBytes = pieces.length > piecesBefore ? 0 : framingBytes + bytes.length;
-    if (framingBytes > MAX_FRAMING_BYTES) throw tooLarge(MAX_FRAMING_BYTES);
+    if (!complete && framingBytes > MAX_FRAMING_BYTES) throw tooLarge(MAX_FRAMING_BYTES);
   }
 
   async function advance() {

@@ -1,169 +1,143 @@
 import axios, { type AxiosAdapter } from 'axios';
 import pLimit from 'p-limit';
 
-import type { Endpoint, TrustRecords } from '@/domain/certificate';
 import { failedWith, Failure, toFailure } from '@/domain/failure';
-import { BYTES_PER_MB } from '@/i18n/format';
-import type { ByteSink, ByteSource } from '@/platform/bytes.types';
-import type { Network } from '@/platform/network.types';
 
-import type { OpenReply, ReplyHead } from './adapter';
-import { capped, eachChunk, readAll } from './body';
-import { createRoutes } from './routes';
+import type { OpenReply } from './adapter';
+import {
+  isWellFormed,
+  paced,
+  receive,
+  textLimitOf,
+  type HttpsReply,
+  type HttpsRequest,
+} from './request';
+import { createRoutes, type RouteOptions } from './routes';
 import { socketAdapter } from './socketAdapter';
 import { systemAdapter } from './systemAdapter';
-import type { TrustGate } from './trustGate';
 import { createWatchdog, type Watchdog } from './watchdog';
 
-export interface HttpsRequest {
-  method: 'GET' | 'POST';
-  /** From the first slash on, with any query, already percent-encoded. */
-  path: string;
-  headers?: Record<string, string>;
-  body?: string | ByteSource;
-  /** Takes the body of a 200 reply, in place of `text`. */
-  sink?: ByteSink;
-  /** Looks at a 200 reply before `sink` gets any of it. On false, the body goes to `text`. */
-  sinkIf?(head: ReplyHead): boolean;
-  signal?: AbortSignal;
-  /** The largest body to take, once unpacked. By default 32 MB of text, and any size for a sink. */
-  maxBytes?: number;
-  /** True for a read, which may be sent again when a kept connection turns out to be dead. */
-  repeatable?: boolean;
-  /** Asks for the socket route where there is one, as browsers hide cookies from `fetch`. */
-  usesCookies?: boolean;
-}
-
-export interface HttpsReply extends ReplyHead {
-  text: string;
-}
+export type { HttpsReply, HttpsRequest };
 
 export interface Https {
   /**
-   * Any status resolves, and no redirect is followed. The server surely has not acted after
-   * unknownHost, portClosed, unreachable, tlsFailed, certificate…, needsFullBuild,
-   * uploadNeedsFullBuild or sourceChanged. After any other failure it may have.
+   * Any status resolves, and no redirect is followed. The server surely has not acted on a write
+   * after unknownHost, portClosed, unreachable, tlsFailed, certificate…, needsFullBuild,
+   * uploadNeedsFullBuild, unsendable or sourceChanged. After any other failure it may have.
    */
   request(request: HttpsRequest): Promise<HttpsReply>;
   /** Closes every connection, and cancels the requests under way. */
   close(): void;
 }
 
-interface HttpsOptions {
-  endpoint: Endpoint;
-  network: Network;
-  gate: TrustGate;
-  records: TrustRecords;
-  timeoutMs?: number;
-}
-
-const MAX_TEXT_BYTES = 32 * BYTES_PER_MB;
 const MAX_PARALLEL_REQUESTS = 8;
+// The system reports no progress on an upload, so it gets the time that a slow link would need.
+const SLOW_LINK_BYTES_PER_MS = 50;
 
-const isWellFormed = ({ method, path, headers = {}, body }: HttpsRequest) =>
-  (method === 'POST' || body === undefined) &&
-  /^\/[!-~]*$/.test(path) &&
-  Object.entries(headers).every(([name, value]) => /^[\w-]+$/.test(name) && /^[ -~]*$/.test(value));
-
-/** An upload has no overall deadline: each piece that is taken starts it again. */
-const watched = (source: ByteSource, watchdog: Watchdog): ByteSource => ({
-  size: source.size,
-  read: () => watchdog.guard(source.read()).finally(watchdog.restart),
-});
-
-async function receive({ head, body }: OpenReply, request: HttpsRequest, watchdog: Watchdog) {
-  const { sink, sinkIf = () => true, maxBytes } = request;
-  const guarded = { read: () => watchdog.guard(body.read()) };
-  if (!sink || head.status !== 200 || !sinkIf(head)) {
-    const limit = Math.min(maxBytes ?? MAX_TEXT_BYTES, sink ? MAX_TEXT_BYTES : Infinity);
-    const bytes = await readAll(capped(guarded, limit));
-    return { ...head, text: bytes.toString() };
-  }
-  watchdog.restart();
-  await eachChunk(capped(guarded, maxBytes ?? Infinity), async (chunk) => {
-    watchdog.pause();
-    await sink.write(chunk);
-    watchdog.restart();
-  });
-  return { ...head, text: '' };
-}
-
-export function createHttps({ network, timeoutMs = 20_000, ...trust }: HttpsOptions): Https {
-  const { endpoint } = trust;
-  const values = { host: endpoint.host, port: endpoint.port };
-  const routes = createRoutes({ ...trust, timeoutMs });
+export function createHttps(options: RouteOptions & { timeoutMs?: number }): Https {
+  const { endpoint, network, timeoutMs = 20_000 } = options;
+  const routes = createRoutes(options, timeoutMs);
   const client = axios.create({
     headers: { Accept: '*/*' },
     transformRequest: [],
     transformResponse: [],
   });
-  const inTurn = pLimit(MAX_PARALLEL_REQUESTS);
-  const underWay = new Set<() => void>();
+  const limit = pLimit(MAX_PARALLEL_REQUESTS);
+  const underWay = new Set<Watchdog>();
+  const sent = new WeakSet<Watchdog>();
 
-  async function open(request: HttpsRequest, watchdog: Watchdog, onSend: () => void) {
-    const { method, path: url, headers, body, repeatable, usesCookies = false } = request;
-    const streams = typeof body === 'object';
+  async function send(
+    request: HttpsRequest,
+    watchdog: Watchdog,
+    adapter: AxiosAdapter,
+    extraMs = 0,
+  ) {
+    const { method, path, headers, body, sink } = request;
+    sent.add(watchdog);
+    const { data } = await client.request<OpenReply>({
+      adapter,
+      method,
+      url: path,
+      // A download must arrive as it is stored, even if it is itself a .gz file.
+      headers: { ...(sink && { 'Accept-Encoding': 'identity' }), ...headers },
+      data: typeof body === 'object' ? paced(body, () => watchdog.restart(extraMs)) : body,
+      maxContentLength: textLimitOf(request),
+      signal: watchdog.signal,
+    });
+    routes.noteAnswer(request, data.head.status);
+    return data;
+  }
 
-    async function send(adapter: AxiosAdapter) {
-      onSend();
-      const data = streams ? watched(body, watchdog) : body;
-      const { signal } = watchdog;
-      return (await client.request<OpenReply>({ adapter, method, url, headers, data, signal }))
-        .data;
-    }
-
-    for (let mayRepeat = repeatable && !streams; ; mayRepeat = false) {
-      const connection = await routes.choose(streams || usesCookies);
-      try {
-        if (connection) {
-          watchdog.onStop(connection.destroy);
-          return await send(socketAdapter(connection, endpoint));
-        }
-        const reply = await send(systemAdapter(network, endpoint));
-        routes.noteSystemAnswer();
-        return reply;
-      } catch (error) {
-        if (!mayRepeat || !failedWith(error, 'connectionLost')) throw error;
-        if (!connection) throw (await routes.explainSystemFailure()) ?? error;
-        if (!connection.reused) throw error;
-        routes.dropIdle();
+  async function open(request: HttpsRequest, watchdog: Watchdog): Promise<OpenReply> {
+    const upload = typeof request.body === 'object' ? request.body : undefined;
+    const connection = await routes.choose(request);
+    try {
+      if (!connection) {
+        const extraMs = (upload?.size ?? 0) / SLOW_LINK_BYTES_PER_MS;
+        return await send(request, watchdog, systemAdapter(network, endpoint), extraMs);
       }
+      watchdog.onStop(connection.destroy);
+      return await send(request, watchdog, socketAdapter(connection, endpoint));
+    } catch (error) {
+      const isLostRead = request.repeatable && !upload && failedWith(error, 'connectionLost');
+      if (!isLostRead) throw error;
+      if (!connection) throw (await routes.explainSystemFailure()) ?? error;
+      if (!connection.reused) throw error;
+      routes.dropIdle();
+      return open(request, watchdog);
     }
+  }
+
+  /** The turn is held until the watchdog stops. */
+  const takeTurn = (watchdog: Watchdog) =>
+    new Promise<void>((start) =>
+      limit(() => {
+        start();
+        return new Promise(watchdog.onStop);
+      }),
+    );
+
+  async function exchange(request: HttpsRequest): Promise<HttpsReply> {
+    const values = { host: endpoint.host, port: endpoint.port };
+    const expire = (): Failure =>
+      new Failure(sent.has(watchdog) ? 'timeout' : 'unreachable', { values });
+    const watchdog = createWatchdog(timeoutMs, expire, request.signal);
+    underWay.add(watchdog);
+    try {
+      await watchdog.guard(takeTurn(watchdog));
+      watchdog.restart();
+      return await receive(await watchdog.guard(open(request, watchdog)), request, watchdog);
+    } catch (error) {
+      throw toFailure(error);
+    } finally {
+      // Also closes a connection that was not handed back.
+      watchdog.cancel();
+      underWay.delete(watchdog);
+    }
+  }
+
+  /** Silence on a password, from a host that answers without one, is how iOS shows a refusal. */
+  async function wasRefused(request: HttpsRequest): Promise<boolean> {
+    if (!request.repeatable || !routes.mayHaveHiddenRefusal(request)) return false;
+    const frontPage = { method: 'GET', path: '/', repeatable: true } as const;
+    return exchange({ ...frontPage, signal: request.signal }).then(Boolean, () => false);
   }
 
   return {
     async request(request) {
       if (!isWellFormed(request)) throw new Failure('unsendable');
-      let sent = false;
-      const expire = () => new Failure(sent ? 'timeout' : 'unreachable', { values });
-      const watchdog = createWatchdog(timeoutMs, expire);
-      const cancel = () => watchdog.stop(new Failure('cancelled'));
-      underWay.add(cancel);
-      request.signal?.addEventListener('abort', cancel);
-      if (request.signal?.aborted) cancel();
       try {
-        await watchdog.guard(
-          new Promise<void>((start) =>
-            inTurn(() => {
-              start();
-              return new Promise(watchdog.onStop);
-            }),
-          ),
-        );
-        watchdog.restart();
-        const reply = await watchdog.guard(open(request, watchdog, () => (sent = true)));
-        return await receive(reply, request, watchdog);
+        return await exchange(request);
       } catch (error) {
-        throw toFailure(error);
-      } finally {
-        // Frees the turn, and closes a connection that was not handed back.
-        cancel();
-        underWay.delete(cancel);
-        request.signal?.removeEventListener('abort', cancel);
+        if (!failedWith(error, 'timeout')) throw error;
+        if (await wasRefused(request))
+          return { status: 401, headers: {}, setCookies: [], text: '' };
+        routes.noteSilence();
+        throw error;
       }
     },
     close() {
-      underWay.forEach((cancel) => cancel());
+      underWay.forEach((watchdog) => watchdog.cancel());
       routes.dropIdle();
     },
   };

@@ -6,7 +6,7 @@ import { failedWith, Failure } from '@/domain/failure';
 import type { ByteSource } from '@/platform/bytes.types';
 
 import { authorityOf, toResponse, type RequestBody } from './adapter';
-import { eachChunk, gunzipped, type Body } from './body';
+import { capped, eachChunk, gunzipped, type Body } from './body';
 import type { Connection } from './connectionPool';
 import { readReply } from './httpReply';
 
@@ -75,7 +75,10 @@ export function socketAdapter(connection: Connection, endpoint: Endpoint): Axios
       ([name, value]) => name === 'content-encoding' && value.toLowerCase() === 'gzip',
     );
     const damaged = () => new Failure('replyDamaged', { values: { host } });
-    const content = offersGzip && isGzip ? gunzipped(body, damaged) : body;
+    const content =
+      offersGzip && isGzip
+        ? gunzipped(capped(body, request.maxContentLength ?? Infinity), damaged)
+        : body;
     return toResponse(request, reply.status, reply.headers, content);
   };
 }

@@ -1,9 +1,10 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+
 import type { Certificate, Endpoint, TrustRecords } from '@/domain/certificate';
 import { Failure, toFailure } from '@/domain/failure';
 import type { Handshake, Socket, Sockets } from '@/platform/network.types';
 
 import { withDeadline } from './deadline';
-import { fingerprintOf, readCertificate } from './readCertificate';
 
 export interface SecuredSocket extends Socket {
   readonly certificate: Certificate;
@@ -46,9 +47,20 @@ async function admit(
   }
 }
 
-function identify(der: Uint8Array, { host, port }: Endpoint, known?: Certificate): Certificate {
+const fingerprintOf = (der: Uint8Array): string =>
+  Array.from(sha256(der), (byte) => byte.toString(16).padStart(2, '0').toUpperCase()).join(':');
+
+async function identify(
+  der: Uint8Array,
+  { host, port }: Endpoint,
+  known?: Certificate,
+): Promise<Certificate> {
   try {
-    return known?.fingerprint === fingerprintOf(der) ? known : readCertificate(der);
+    const fingerprint = fingerprintOf(der);
+    if (known?.fingerprint === fingerprint) return known;
+    // The parser is slow to load, and only a certificate never seen before needs it.
+    const { readCertificate } = await import('./readCertificate');
+    return { fingerprint, ...readCertificate(der) };
   } catch {
     throw new Failure('tlsFailed', { values: { host, port } });
   }
@@ -58,7 +70,7 @@ export function createTrustGate(sockets: Sockets, records: TrustRecords): TrustG
   async function judge({ der, systemTrusted }: Handshake, { endpoint, name }: Peer) {
     const { host, port } = endpoint;
     const record = await records.find(endpoint);
-    const certificate = identify(der, endpoint, record?.certificate);
+    const certificate = await identify(der, endpoint, record?.certificate);
     const isKnown = certificate.fingerprint === record?.certificate.fingerprint;
     const isPinned = record?.trustedBy === 'owner';
     const isValid = systemTrusted === true;
@@ -86,7 +98,7 @@ export function createTrustGate(sockets: Sockets, records: TrustRecords): TrustG
     secure: (socket, endpoint, name = endpoint.host) => admit(socket, { endpoint, name }, judge),
     secureLike: (socket, control) =>
       admit(socket, control, async ({ der }, { endpoint }) => {
-        const { fingerprint } = identify(der, endpoint, control.certificate);
+        const { fingerprint } = await identify(der, endpoint, control.certificate);
         if (fingerprint === control.certificate.fingerprint) return control.certificate;
         throw new Failure('certificateMismatch', { values: { host: endpoint.host } });
       }),

@@ -1,18 +1,22 @@
-import type { Failure } from '@/domain/failure';
+import { Failure } from '@/domain/failure';
 
-/** Stops one request, at its deadline or on demand. */
-export function createWatchdog(timeoutMs: number, expire: () => Failure) {
+export type Watchdog = ReturnType<typeof createWatchdog>;
+
+/** Stops one request or transfer: at its deadline, on the caller's signal, or on demand. */
+export function createWatchdog(timeoutMs: number, expire: () => Failure, caller?: AbortSignal) {
   const controller = new AbortController();
   const cleanUps = new Set<(reason: Failure) => void>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let reason: Failure | undefined;
 
   const pause = () => clearTimeout(timer);
+  const cancel = () => stop(new Failure('cancelled'));
 
   function stop(failure: Failure) {
     if (reason) return;
     reason = failure;
     pause();
+    caller?.removeEventListener('abort', cancel);
     cleanUps.forEach((cleanUp) => cleanUp(failure));
     controller.abort();
   }
@@ -22,16 +26,20 @@ export function createWatchdog(timeoutMs: number, expire: () => Failure) {
     else cleanUps.add(cleanUp);
   }
 
+  caller?.addEventListener('abort', cancel);
+  if (caller?.aborted) cancel();
+
   return {
     signal: controller.signal,
     pause,
     stop,
+    cancel,
     onStop,
-    restart() {
+    restart(extraMs = 0) {
       pause();
-      if (!reason) timer = setTimeout(() => stop(expire()), timeoutMs);
+      if (!reason) timer = setTimeout(() => stop(expire()), timeoutMs + extraMs);
     },
-    /** Settles like `work`, or rejects as soon as the request is stopped. */
+    /** Settles like `work`, or rejects as soon as the watchdog stops. */
     guard: <T>(work: Promise<T>) =>
       new Promise<T>((resolve, reject) => {
         onStop(reject);
@@ -39,5 +47,3 @@ export function createWatchdog(timeoutMs: number, expire: () => Failure) {
       }),
   };
 }
-
-export type Watchdog = ReturnType<typeof createWatchdog>;
