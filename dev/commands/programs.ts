@@ -5,14 +5,10 @@ import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 
 import { atExit } from './command';
-
-export const projectRoot = path.resolve(__dirname, '../..');
-export const inProject = (...parts: string[]) => path.join(projectRoot, ...parts);
-
-export type Variables = Record<string, string | undefined>;
+import { inProject } from './files';
 
 interface RunOptions extends Pick<SpawnOptions, 'cwd'> {
-  env?: Variables;
+  env?: Record<string, string | undefined>;
 }
 
 export function findProgram(...names: string[]): string | undefined {
@@ -20,7 +16,7 @@ export function findProgram(...names: string[]): string | undefined {
   return names.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
 }
 
-const spawnOptions = ({ cwd = projectRoot, env }: RunOptions) => ({
+const spawnOptions = ({ cwd = inProject(), env }: RunOptions) => ({
   cwd,
   env: { ...process.env, ...env },
 });

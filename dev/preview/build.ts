@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { inProject, runExpo } from '../commands/programs';
+import { filesUnder, inProject } from '../commands/files';
+import { runExpo } from '../commands/programs';
 import type { LocalSupabase } from '../localSupabase';
 
 const INPUTS = [
@@ -21,11 +22,6 @@ const INPUTS = [
 export const developmentMode = process.env.HOSTKEEL_BUILD === 'development';
 
 export const previewFolder = inProject('.cache', developmentMode ? 'preview-dev' : 'preview');
-
-export function filesUnder(place: string): string[] {
-  if (!statSync(place).isDirectory()) return [place];
-  return readdirSync(place).flatMap((name) => filesUnder(path.join(place, name)));
-}
 
 function digest(settings: unknown): string {
   const hash = createHash('sha256').update(JSON.stringify(settings));

@@ -11,14 +11,14 @@ import { previewFolder } from './build';
 export type Preview = Awaited<ReturnType<typeof servePreview>>;
 
 /** Serves the web build on loopback, with a bridge that reaches this sandbox alone. */
-export async function servePreview(sandbox: Sandbox, port = 0) {
+export async function servePreview(sandbox: Sandbox) {
   const server = createServer(sirv(previewFolder, { dev: true }));
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   const attach = (online: boolean) =>
     attachBridge(server, {
       ca: sandbox.ca,
-      allowsPort: (wanted) => online && sandbox.allowsPort(wanted),
+      allowsPort: (port) => online && sandbox.allowsPort(port),
     });
   let bridge = attach(true);
 

@@ -1,11 +1,10 @@
 import { cleanUp } from '@dev/commands/command';
-import { ensureLocalSupabase } from '@dev/localSupabase';
-import { buildPreview } from '@dev/preview/build';
+import { prepareBrowser } from '@dev/commands/requirements';
 import { makeContactSheets } from '@test/screenshots/support/contactSheets';
 
 export default async function globalSetup() {
   try {
-    await buildPreview(await ensureLocalSupabase());
+    await prepareBrowser();
   } catch (error) {
     await cleanUp();
     throw error;

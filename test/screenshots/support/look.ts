@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { inProject } from '@dev/commands/programs';
+import { inProject } from '@dev/commands/files';
 import { phone } from '@dev/preview/chromium';
 
 const chosen = z
