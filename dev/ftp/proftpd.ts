@@ -76,7 +76,7 @@ export const proftpd: Recipe = {
       User ${await run('id', ['-nu', `${uid}`])}
       Group ${await run('id', ['-ng', `${uid}`])}
       PidFile "${folder}/server.pid"
-      ScoreboardFile "${folder}/scoreboard"
+      ScoreboardFile ${connectionLimit ? `"${folder}/scoreboard"` : 'off'}
       DelayTable none
       ControlsEngine off
       WtmpLog off

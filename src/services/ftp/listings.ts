@@ -1,6 +1,6 @@
 import { Failure, failedWith } from '@/domain/failure';
 import { fileFailure } from '@/domain/file';
-import { toServerPath } from '@/domain/remotePath';
+import { HOME, toServerPath } from '@/domain/remotePath';
 
 import { tooLarge } from '../transport/body';
 import type { DataMode } from './dataConnection';
@@ -27,6 +27,8 @@ const isEntry = (entry: Entry | null) => entry !== null;
 /** Servers read a listing's argument as a pattern, so the folder is entered instead. */
 async function sendInside(session: Session, folder: string, command: string) {
   const { control, dialect, home } = session;
+  // Pure-FTPd hangs up when asked to list while it stands in a folder that has been deleted.
+  void control.send(commandFor(session, 'CWD', HOME));
   const [entered, reply, where] = await Promise.all([
     control.send(commandFor(session, 'CWD', folder)),
     control.send(command),
