@@ -1,3 +1,5 @@
+import { randomBytes } from '@noble/hashes/utils.js';
+
 import type { TrustRecords } from '@/domain/certificate';
 import { Failure } from '@/domain/failure';
 import type { FileRoute, Secrets, ServerAddress } from '@/domain/profile';
@@ -17,8 +19,8 @@ export interface ConnectionOptions {
   twoFactorCode?: string;
   network: Network;
   trust: TrustRecords;
-  /** The system's secure source, for temporary file names. */
-  randomBytes: RandomBytes;
+  /** For temporary file names. A phone must pass its own: it lacks Web Crypto, the default. */
+  randomBytes?: RandomBytes;
   /** The host name that the panel reported, which FTP's certificate is likely to carry. */
   serverName?: () => string | null;
   /** The secret is out of use (`signInRefused`, `passwordUncertain`): ask the owner for it. */
@@ -72,7 +74,7 @@ export function openConnection(options: ConnectionOptions): Connection {
     sockets: network.sockets,
     gate,
     panel,
-    randomBytes: options.randomBytes,
+    randomBytes: options.randomBytes ?? randomBytes,
     serverName: () => options.serverName?.() ?? null,
     onRoute: (route) => options.onFileRoute?.(route),
   });

@@ -33,7 +33,7 @@ export const fileFailures = defineStrings({
     homeNotEmptied: 'The home folder holds the whole account, so it cannot be emptied.',
     binaryFile: '%{name} is not a text file. Download it instead.',
     tokenDownloadLimit:
-      'An API token reads files up to %{limit}. For %{name}, add an FTP password or sign in with the password.',
+      '%{name} is too large to read with an API token. Add an FTP password, or sign in with the account password.',
     tailNeedsFtp: 'Reading only the end of a file as large as %{name} needs FTP.',
     originalSetAside:
       'The connection failed while %{name} was being replaced. If it is missing, rename %{aside} in the same folder to get it back.',
@@ -82,7 +82,7 @@ export const fileFailures = defineStrings({
     homeNotEmptied: 'La carpeta de inicio contiene toda la cuenta, así que no se puede vaciar.',
     binaryFile: '%{name} no es un archivo de texto. Descárgalo.',
     tokenDownloadLimit:
-      'Un token de API lee archivos de hasta %{limit}. Para %{name}, añade una contraseña FTP o entra con la contraseña.',
+      '%{name} es demasiado grande para leerlo con un token de API. Añade una contraseña FTP o entra con la contraseña de la cuenta.',
     tailNeedsFtp: 'Para leer solo el final de un archivo tan grande como %{name} hace falta FTP.',
     originalSetAside:
       'La conexión falló mientras se reemplazaba %{name}. Si falta, cambia el nombre de %{aside} en la misma carpeta para recuperarlo.',

@@ -2,7 +2,7 @@ import { fileFailure, type RemoteFile } from '@/domain/file';
 import { permissions, permissionsOf } from '@/domain/fileMode';
 import { isWithin } from '@/domain/remotePath';
 
-import { checkDestination, type Overwriting, requireEntry } from './destination';
+import { checkDestination, type Overwriting, requireEntry } from './lookups';
 import type { FileStore } from './fileStore';
 import { realEntry } from './links';
 import { renameSurely, sourceOf, upload } from './upload';

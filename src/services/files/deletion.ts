@@ -4,7 +4,7 @@ import { Failure, failedWith, toFailure } from '@/domain/failure';
 import { type Cancellable, fileFailure, type RemoteFile } from '@/domain/file';
 import { HOME } from '@/domain/remotePath';
 
-import { requireEntry } from './destination';
+import { requireEntry } from './lookups';
 import type { FileStore } from './fileStore';
 import { scanTree, type TreeScan } from './scan';
 import { concernsOneItem, listRealFolder } from './treeRules';

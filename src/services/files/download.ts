@@ -4,7 +4,7 @@ import { fileFailure, type RemoteFile, type TransferOptions } from '@/domain/fil
 import { formatBytes } from '@/i18n/format';
 import type { ByteSink } from '@/platform/bytes.types';
 
-import { requireEntry } from './destination';
+import { requireEntry } from './lookups';
 import type { FileStore } from './fileStore';
 import { resolveLinks } from './links';
 

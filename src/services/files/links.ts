@@ -1,7 +1,7 @@
 import { failedWith } from '@/domain/failure';
 import { fileFailure, type RemoteFile } from '@/domain/file';
 
-import { requireEntry } from './destination';
+import { requireEntry } from './lookups';
 import type { FileStore } from './fileStore';
 
 const MAX_HOPS = 8;

@@ -1,22 +1,10 @@
 import { type Failure, failedWith } from '@/domain/failure';
-import { fileFailure, type RemoteFile } from '@/domain/file';
-import { parentPath } from '@/domain/remotePath';
+import { fileFailure } from '@/domain/file';
 
 import { deletePath, fileop, fitsFileop } from '../panel/fileman';
+import { freshLook } from './lookups';
 import { outcomeOf, type Outcomes, type Removable } from './fileStore';
 import type { PanelFolders } from './panelFolders';
-
-/** Looks files up as they are now, reading each folder once. */
-function freshLook({ list }: PanelFolders) {
-  const folders = new Map<string, Promise<Map<string, RemoteFile>>>();
-  const index = async (folder: string) =>
-    new Map((await list(folder)).files.map((file) => [file.path, file]));
-  return async (path: string) => {
-    const folder = parentPath(path);
-    if (!folders.has(folder)) folders.set(folder, index(folder));
-    return (await folders.get(folder))?.get(path);
-  };
-}
 
 /** The panel's delete takes a folder's contents with it, so each item is looked at first. */
 export async function removeThroughPanel(

@@ -1,7 +1,7 @@
 import { failedWith } from '@/domain/failure';
 import { fileFailure, type GetOptions, throwIfCancelled } from '@/domain/file';
 import { parentPath, showName } from '@/domain/remotePath';
-import { BYTES_PER_MB, formatBytes } from '@/i18n/format';
+import { BYTES_PER_MB } from '@/i18n/format';
 import type { ByteSink } from '@/platform/bytes.types';
 
 import { fileop, makeFolder, movePath, readFileBytes, uploadFile } from '../panel/fileman';
@@ -33,11 +33,11 @@ export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes
   async function readWithToken(path: string) {
     const file = await stat(path);
     if (!file || file.isDir) throw fileFailure(file ? 'notAFile' : 'notFound', path);
-    if (file.size > MAX_WHOLE_READ_BYTES) {
-      const values = { limit: formatBytes(MAX_WHOLE_READ_BYTES) };
-      throw fileFailure('tokenDownloadLimit', path, { values });
-    }
-    const bytes = await readFileBytes(panel, await locate(path));
+    const tooLarge = fileFailure('tokenDownloadLimit', path);
+    if (file.size > MAX_WHOLE_READ_BYTES) throw tooLarge;
+    const bytes = await readFileBytes(panel, await locate(path)).catch((error) => {
+      throw failedWith(error, 'replyTooLarge') ? tooLarge : error;
+    });
     if (!file.isLink && bytes.length < file.size) throw fileFailure('transferIncomplete', path);
     return bytes;
   }

@@ -2,7 +2,7 @@ import { fileFailure } from '@/domain/file';
 import { isWithin } from '@/domain/remotePath';
 
 import { copyPath, fileop } from '../panel/fileman';
-import { checkDestination } from './destination';
+import { checkDestination } from './lookups';
 import type { FileStore } from './fileStore';
 import { explainWrite, type PanelFolders } from './panelFolders';
 

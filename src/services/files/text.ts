@@ -9,7 +9,7 @@ import {
   type RemoteFile,
 } from '@/domain/file';
 
-import { type Overwriting, requireEntry } from './destination';
+import { type Overwriting, requireEntry } from './lookups';
 import { readBytes } from './download';
 import type { FileStore } from './fileStore';
 import { resolveLinks } from './links';

@@ -9,7 +9,7 @@ import { showName } from '@/domain/remotePath';
 import type { ByteSource } from '@/platform/bytes.types';
 
 import { withDeadline } from '../transport/deadline';
-import { checkDestination, type Overwriting, requireEntry } from './destination';
+import { checkDestination, type Overwriting, requireEntry } from './lookups';
 import { type FileStore, outcomeOf } from './fileStore';
 import { realEntry } from './links';
 

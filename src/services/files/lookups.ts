@@ -14,6 +14,20 @@ export async function requireEntry(store: Pick<FileStore, 'stat'>, path: string)
   return file;
 }
 
+/** Looks many files up, reading each folder once. */
+export function freshLook(store: Pick<FileStore, 'list'>) {
+  const folders = new Map<string, Promise<Map<string, RemoteFile>>>();
+  async function index(folder: string) {
+    const { files } = await store.list(folder, { times: 'rough' });
+    return new Map(files.map((file) => [file.path, file]));
+  }
+  return async (path: string) => {
+    const folder = parentPath(path);
+    if (!folders.has(folder)) folders.set(folder, index(folder));
+    return (await folders.get(folder))?.get(path);
+  };
+}
+
 /** Makes sure that something may be put at `path`, and gives the file that it would replace. */
 export async function checkDestination(
   store: Pick<FileStore, 'stat'>,
