@@ -1,4 +1,5 @@
 import { verifyLogin } from '@/services/panel/account';
+import { availableFtpServers } from '@dev/ftp';
 import { logins } from '@dev/sandbox/logins';
 import { withSandbox } from '@test/support/sandbox';
 
@@ -79,4 +80,19 @@ test('a token goes on working after a lost reply', async () => {
   await expect(changePassword(current, next)).rejects.toMatchObject({ kind: 'passwordUncertain' });
   await verifyLogin(panel);
   expect(onStopped).not.toHaveBeenCalled();
+});
+
+const testWithFtp = availableFtpServers().length > 0 ? test : test.skip;
+
+testWithFtp.each([
+  ['password', () => connect()],
+  ['token', () => withToken(current)],
+])('FTP of a %s profile waits for the new password, and stops on a lost reply', async (_, open) => {
+  const { files, changePassword } = open();
+  await Promise.all([changePassword(current, next), files.checkFtp()]);
+
+  sandbox.loseReply(CHANGE);
+  await expect(changePassword(next, 'A third password')).rejects.toThrow('either password');
+  files.dropIdle();
+  await expect(files.checkFtp()).rejects.toMatchObject({ kind: 'passwordUncertain' });
 });

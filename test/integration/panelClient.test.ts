@@ -1,6 +1,9 @@
 import { readFileSync } from 'node:fs';
 
+import { z } from 'zod';
+
 import { verifyLogin } from '@/services/panel/account';
+import { uapi } from '@/services/panel/call';
 import type { PanelClient } from '@/services/panel/client';
 import { changeMailboxPassword, deleteMailbox, listMailboxes } from '@/services/panel/mailboxes';
 import { writeTree } from '@dev/sandbox/disk';
@@ -102,4 +105,33 @@ test('all of a refusal is shown, as plain text and without the secrets in it', a
     kind: 'refused',
     message: 'Login bakery:•••••• may not do this.\nNeither •••••• nor •••••• nor ••••••',
   });
+});
+
+function upload(panel: PanelClient, signal?: AbortSignal) {
+  const pieces = [Buffer.from('bread')];
+  const file = { name: 'new.txt', source: { size: 5, read: async () => pieces.pop() ?? null } };
+  return panel.upload(uapi('Fileman::upload_files', { dir: 'tmp' }), file, z.unknown(), { signal });
+}
+
+test('a slow upload holds up nothing, not even a password change', async () => {
+  const { panel, changePassword } = connect();
+  const { arrived, release } = sandbox.hold('Fileman::upload_files');
+  const uploading = upload(panel);
+  await arrived;
+  await changePassword(sandbox.accounts.bakery.password, 'Another-password-1');
+  release();
+  await uploading;
+  expect(readFileSync(`${sandbox.accounts.bakery.folder}/tmp/new.txt`, 'utf8')).toBe('bread');
+});
+
+test('an upload can be cancelled', async () => {
+  const stop = new AbortController();
+  void sandbox.hold('Fileman::upload_files').arrived.then(() => stop.abort());
+  await expect(upload(connect().panel, stop.signal)).rejects.toMatchObject({ kind: 'cancelled' });
+});
+
+test('uploads with a wrong password cost one attempt', async () => {
+  const { panel } = connect('bakery', { secrets: { secret: 'wrong' } });
+  await Promise.allSettled([upload(panel), upload(panel), download(panel)]);
+  expect(sandbox.signInAttempts).toHaveLength(1);
 });
