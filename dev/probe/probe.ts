@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { toFailure } from '@/domain/failure';
 import { openConnection } from '@/services/connection';
 
@@ -22,6 +24,7 @@ function connect(settings: ReturnType<typeof readSettings>) {
     },
     secrets: { secret: settings.secret, ftpPassword: null },
     network: nodeNetwork(),
+    randomBytes,
     trust: memoryTrust(
       fingerprint ? [panelPort, ftpPort].map((port) => ({ host, port, fingerprint })) : [],
     ),

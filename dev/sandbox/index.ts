@@ -9,7 +9,7 @@ import { discover } from '../discover';
 import { availableFtpServers, type FtpServer, type FtpServerKind, startFtpServer } from '../ftp';
 import type { SandboxAccount } from './account';
 import { createAccounts } from './accounts';
-import { emptyFolder, isOverQuota } from './disk';
+import { diskUsage, emptyFolder, isOverQuota } from './disk';
 import { createDispatcher } from './dispatch';
 import { createFaults } from './faults';
 import type { SandboxModule } from './module';
@@ -65,6 +65,9 @@ export async function startSandbox(options: SandboxOptions = {}) {
       const users = everyone.filter((each) => each.hasFtp).map((each) => ftpUser(each, root));
       running.push((ftp = await startFtpServer({ kind, users, certificate, port: ports.ftp })));
     }
+    const full = everyone.filter(isOverQuota);
+    const fullUsage = () => full.reduce((sum, { folder }) => sum + diskUsage(folder).bytes, 0);
+    const countedUsage = fullUsage();
 
     const faults = createFaults();
     const signIn = createSignIn(everyone, faults);
@@ -107,8 +110,10 @@ export async function startSandbox(options: SandboxOptions = {}) {
         signIn.attempts.length = 0;
         signIn.sessions.clear();
         faults.clear();
+        // Pure-FTPd's count is a file in the home. ProFTPD's is slow to make, and usually stands.
+        const recount = kind === 'pure-ftpd' || fullUsage() !== countedUsage;
         await resetAccounts();
-        await ftp?.recountQuotas();
+        if (recount) await ftp?.recountQuotas();
       },
       stop: () => (stopping ??= shutDown()),
     };

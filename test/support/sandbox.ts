@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import type { Secrets, ServerAddress } from '@/domain/profile';
 import { type Connection, type ConnectionOptions, openConnection } from '@/services/connection';
 import { memoryTrust } from '@dev/memoryTrust';
@@ -52,6 +54,7 @@ export function withSandbox(options?: SandboxOptions) {
     const secret = address.authMode === 'token' ? token : password;
     const connection = openConnection({
       network: nodeNetwork({ ca: sandbox.ca }),
+      randomBytes,
       trust: memoryTrust([panelPort, ftpPort].map((port) => ({ host, port, fingerprint }))),
       ...overrides,
       address,
