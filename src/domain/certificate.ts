@@ -31,3 +31,10 @@ export interface TrustRecords {
 }
 
 export const sameEndpoint = (a: Endpoint, b: Endpoint) => a.host === b.host && a.port === b.port;
+
+export const pinFor = ({ host, port, certificate }: CertificateQuestion): TrustRecord => ({
+  host,
+  port,
+  certificate,
+  trustedBy: 'owner',
+});

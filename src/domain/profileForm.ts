@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { says } from '@/i18n';
+import { says, t } from '@/i18n';
 
 import type { AuthMode, Profile, Secrets } from './profile';
 import { hostAddress, optional, portNumber, requiredText } from './rules';
@@ -13,7 +13,7 @@ const PLAIN_PANEL_PORT = '2082';
 const upTo = (count: number) =>
   requiredText.refine((text) => [...text].length <= count, says('rules.tooLong', { count }));
 
-export const secretText = z.string().regex(/^[^\r\n\0]*$/, says('rules.oneLine'));
+const secretText = z.string().regex(/^[^\r\n\0]*$/, says('rules.oneLine'));
 
 export const profileForm = (otherLabels: string[]) =>
   z.object({
@@ -91,9 +91,24 @@ export function secretsFrom(
 /** The host and port inside a pasted link, or null when the text is no link. */
 export function addressInLink(text: string): { host: string; panelPort: string | null } | null {
   if (hostAddress.safeParse(text).success) return null;
-  const link = /^(?:[a-z]+:\/\/)?(?:[^/@]*@)?(\[[^\]]+\]|[^/:?#]+)(?::(\d+))?(?:[/?#]|$)/i;
+  const link = /^(?:[a-z]+:\/\/)?(?:[^/?#]*@)?(\[[^\]]+\]|[^/:?#]+)(?::(\d+))?(?:[/?#]|$)/i;
   const [, name = '', port = null] = link.exec(text.trim()) ?? [];
   const host = hostAddress.safeParse(name).data;
   if (!host || /^[a-z]+:\/*$/i.test(text.trim())) return null;
   return { host, panelPort: port === PLAIN_PANEL_PORT ? String(PANEL_PORT) : port };
 }
+
+const twoFactorCode = z
+  .string()
+  .transform((text) => text.replace(/[\s-]/g, ''))
+  .refine((code) => /^\d{6}$/.test(code), says('signIn.codeInvalid'));
+
+export const signInForm = (authMode: AuthMode, saved: Secrets | null) =>
+  z
+    .object({ secret: secretText, ftpPassword: secretText, code: optional(twoFactorCode) })
+    .transform(({ code, ...typed }, context) => {
+      const secrets = secretsFrom(typed, authMode, saved);
+      if (secrets) return { secrets, code: code ?? undefined };
+      context.addIssue({ code: 'custom', path: ['secret'], message: t('rules.required') });
+      return z.NEVER;
+    });

@@ -75,7 +75,13 @@ export const newPassword = z
   );
 
 /** Typed megabytes, or null for unlimited. */
-export const quotaMegabytes = wholeNumber(1, 2 ** 32, says('rules.quota')).nullable();
+export function quotaMegabytes(capMB: number | null = null) {
+  const message =
+    capMB === null ? says('rules.quota') : says('rules.between', { min: 1, max: capMB });
+  return wholeNumber(1, capMB ?? 2 ** 32, message)
+    .nullable()
+    .refine((quota) => quota !== null || capMB === null, message);
+}
 
 /** Blank gives null; anything else must pass `rule`. */
 export const optional = <T>(rule: z.ZodType<T, string>) =>

@@ -44,3 +44,6 @@ export function formatAge(date: Date, now = new Date()): string {
   if (now.getTime() - date.getTime() < 60_000) return t('common.justNow');
   return formatDistanceStrict(date, now, { ...inLanguage(), addSuffix: true });
 }
+
+export const formatQuota = (megabytes: number | null) =>
+  megabytes === null ? t('common.unlimited') : formatMegabytes(megabytes);
