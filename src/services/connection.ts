@@ -37,6 +37,8 @@ export interface Connection {
   changePassword(current: string, next: string): Promise<void>;
   /** Lends the password once the server has accepted it. A token fails with `needsPassword`. */
   withPassword<T>(use: (password: string) => T | Promise<T>): Promise<T>;
+  /** For when resting connections may have died unnoticed. */
+  dropIdle(): void;
   close(): void;
 }
 
@@ -103,6 +105,10 @@ export function openConnection(options: ConnectionOptions): Connection {
     withPassword,
     changePassword: (current, next) =>
       changeAccountPassword(panel, { current, next }, holderOf(current)),
+    dropIdle() {
+      https.dropIdle();
+      files.dropIdle();
+    },
     close() {
       closed = new Failure('cancelled');
       credential.stop(closed);

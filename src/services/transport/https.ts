@@ -26,6 +26,7 @@ export interface Https {
    * uploadNeedsFullBuild, unsendable or sourceChanged. After any other failure it may have.
    */
   request(request: HttpsRequest): Promise<HttpsReply>;
+  dropIdle(): void;
   /** Closes every connection, and cancels the requests under way. */
   close(): void;
 }
@@ -136,6 +137,7 @@ export function createHttps(options: RouteOptions & { timeoutMs?: number }): Htt
         throw error;
       }
     },
+    dropIdle: routes.dropIdle,
     close() {
       underWay.forEach((watchdog) => watchdog.cancel());
       routes.dropIdle();
