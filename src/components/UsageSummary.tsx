@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { shareUsed } from '@/domain/usage';
+import { useOnline } from '@/hooks/useOnline';
+import { t } from '@/i18n';
+import { formatMegabytes } from '@/i18n/format';
+import { radius } from '@/theme';
+
+import { Gradient } from './Gradient';
+import { Meter } from './Meter';
+import { Text } from './Text';
+
+/** The gradient card that opens the page of anything with a quota. */
+export function UsageSummary({
+  name,
+  usedMB,
+  quotaMB,
+}: {
+  name: string;
+  usedMB: number;
+  quotaMB: number | null;
+}) {
+  return (
+    <Gradient kind={useOnline() ? 'summary' : 'offline'} style={styles.card}>
+      <Text variant="label" color="onFill" selectable>
+        {name}
+      </Text>
+      <View style={styles.figures}>
+        <Text variant="figure" color="onFill">
+          {formatMegabytes(usedMB)}
+        </Text>
+        <Text color="onFill">
+          {quotaMB === null
+            ? t('common.noLimit')
+            : t('common.ofLimit', { limit: formatMegabytes(quotaMB) })}
+        </Text>
+      </View>
+      {quotaMB !== null && <Meter share={shareUsed(usedMB, quotaMB)} onGradient />}
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 20, borderRadius: radius.large },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+});
