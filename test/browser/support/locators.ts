@@ -33,7 +33,7 @@ export function createLocators(page: Page, language: () => Language) {
   const field = (label: Name) =>
     front
       .getByLabel(exactly(label))
-      .and(page.locator(':is(input, textarea, [contenteditable]):visible'));
+      .and(page.locator(':is(input, textarea, [contenteditable]):not([inert] *):visible'));
 
   return {
     role,

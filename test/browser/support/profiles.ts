@@ -40,9 +40,9 @@ export function secretFor({ accounts }: Sandbox, { username, authMode }: Profile
 
 /** As if the owner had trusted the self-signed certificate, on the panel and on FTP. */
 export async function pinSandbox(sandbox: Sandbox, profile: Profile, trust: TrustRecords) {
-  const { host, panelPort } = sandbox;
+  const { host, panelPort, fingerprint } = sandbox;
   const socket = await nodeNetwork().sockets.connect({ host, port: panelPort }, 20_000);
-  const certificate = readCertificate((await socket.upgrade(host)).der);
+  const certificate = { fingerprint, ...readCertificate((await socket.upgrade(host)).der) };
   socket.destroy();
   for (const endpoint of [
     { host: profile.host, port: panelPort },

@@ -1,0 +1,5 @@
+import type { ScreensOf } from '@/components/screen/routes';
+
+export type EditorRoutes = { TextFile: { path: string }; ImageFile: { path: string } };
+
+export const editorScreens: ScreensOf<EditorRoutes> = {};

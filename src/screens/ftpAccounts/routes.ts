@@ -1,0 +1,5 @@
+import type { ScreensOf } from '@/components/screen/routes';
+
+export type FtpAccountsRoutes = { FtpAccounts: undefined; NewFtpAccount: undefined };
+
+export const ftpAccountsScreens: ScreensOf<FtpAccountsRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreensOf } from '@/components/screen/routes';
+
+export type SecurityRoutes = { Security: undefined; BlockAddress: { entry: string } | undefined };
+
+export const securityScreens: ScreensOf<SecurityRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreensOf } from '@/components/screen/routes';
+
+export type SpaceRoutes = { FreeUpSpace: undefined };
+
+export const spaceScreens: ScreensOf<SpaceRoutes> = {};
