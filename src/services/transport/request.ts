@@ -13,8 +13,6 @@ export interface HttpsRequest {
   body?: string | ByteSource;
   /** Takes the body of a 200 reply, in place of `text`. */
   sink?: ByteSink;
-  /** Looks at a 200 reply before `sink` gets any of it. On false, the body goes to `text`. */
-  sinkIf?(head: ReplyHead): boolean;
   signal?: AbortSignal;
   /** The largest body to take, once unpacked. By default 32 MB of text, and any size for a sink. */
   maxBytes?: number;
@@ -49,9 +47,9 @@ export async function receive(
   request: HttpsRequest,
   watchdog: Watchdog,
 ): Promise<HttpsReply> {
-  const { sink, sinkIf = () => true, maxBytes = Infinity } = request;
+  const { sink, maxBytes = Infinity } = request;
   const guarded = { read: () => watchdog.guard(body.read()) };
-  if (!sink || head.status !== 200 || !sinkIf(head)) {
+  if (!sink || head.status !== 200) {
     const bytes = await readAll(capped(guarded, textLimitOf(request)));
     return { ...head, text: bytes.toString() };
   }
