@@ -26,6 +26,26 @@ const downwardOnly = (folders) =>
 
 const nodeModules = { group: ['node:*'], message: 'The phone has no Node modules.' };
 
+// The types and Node have these, so nothing else would notice before a phone does.
+const notOnPhone = 'Hermes and Expo lack this.';
+const missingGlobals = ['crypto', 'CompressionStream', 'DecompressionStream', 'WebAssembly'];
+const missingProperties = [
+  ...[
+    'toSorted',
+    'throwIfAborted',
+    'fromAsync',
+    'withResolvers',
+    'toBase64',
+    'fromBase64',
+    'toHex',
+  ].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'signal', property: 'reason' },
+];
+
 module.exports = defineConfig([
   { ignores: ['dist', '.cache', '.expo', 'android', 'ios', 'test-results', 'playwright-report'] },
   expo,
@@ -45,7 +65,15 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', { name: 'Buffer', message: "Import it from 'buffer'." }],
+      'no-restricted-globals': [
+        'error',
+        { name: 'Buffer', message: "Import it from 'buffer'." },
+        ...missingGlobals.map((name) => ({ name, message: notOnPhone })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingProperties.map((missing) => ({ ...missing, message: notOnPhone })),
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-restricted-imports': ['error', { patterns: [nodeModules] }],
       'import/no-restricted-paths': [

@@ -47,22 +47,19 @@ function systemFetch(os: PhoneOs, ca?: string) {
   };
 }
 
-/** The app's phone adapter over the socket library's own JavaScript, over the native double. */
-export function phoneNetwork(
-  os: PhoneOs,
-  { ca, hasSockets = true, fetch = systemFetch(os, ca) } = {},
-) {
+/** The socket library's own JavaScript, over the native double. */
+function loadSocketLibrary(os: PhoneOs, ca?: string) {
   const platform = reactNative(os, ca);
   let library;
   jest.isolateModules(() => {
     jest.doMock('react-native', () => platform);
     library = jest.requireActual('react-native-tcp-socket');
   });
-  const network = createPhoneNetwork({
-    os,
-    nativeModule: hasSockets ? platform.NativeModules.TcpSockets : null,
-    loadLibrary: async () => library,
-    fetch,
-  });
-  return { ...network, leftOpen: platform.leftOpen };
+  const { NativeModules, leftOpen } = platform;
+  return { os, nativeModule: NativeModules.TcpSockets, loadLibrary: async () => library, leftOpen };
+}
+
+export function phoneNetwork(os: PhoneOs, { ca, hasSockets = true } = {}) {
+  const { leftOpen, ...phone } = hasSockets ? loadSocketLibrary(os, ca) : { os };
+  return { ...createPhoneNetwork({ ...phone, fetch: systemFetch(os, ca) }), leftOpen };
 }
