@@ -1,4 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 
 import { packageRoot, run } from './install';
@@ -50,12 +51,14 @@ export const proftpd: Recipe = {
   async countQuotas({ users, folder }) {
     for (const type of ['limit', 'tally']) {
       const table = [`--type=${type}`, `--table-path=${folder}/${type}.tab`];
-      await run('ftpquota', ['--create-table', ...table]);
+      const isNew = !existsSync(`${folder}/${type}.tab`);
+      if (isNew) await run('ftpquota', ['--create-table', ...table]);
+      else if (type === 'limit') continue;
       for (const { name, home, quotaBytes } of users) {
         if (!quotaBytes) continue;
         const bytes = type === 'limit' ? quotaBytes : await bytesIn(home);
         const record = [`--name=${name}`, '--quota-type=user', `--bytes-upload=${bytes}`];
-        await run('ftpquota', ['--add-record', ...table, ...record]);
+        await run('ftpquota', [isNew ? '--add-record' : '--update-record', ...table, ...record]);
       }
     }
   },

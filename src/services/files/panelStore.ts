@@ -5,10 +5,12 @@ import { BYTES_PER_MB } from '@/i18n/format';
 import type { ByteSink } from '@/platform/bytes.types';
 
 import { fileop, makeFolder, movePath, readFileBytes, uploadFile } from '../panel/fileman';
-import type { FileStore } from './fileStore';
+import { type FileStore, outcomeOf } from './fileStore';
+import { clearLeftovers } from './leftovers';
 import { explainWrite, type PanelFolders } from './panelFolders';
 import { removeThroughPanel } from './panelRemoval';
 import { type RandomBytes, temporaryPaths } from './temporaryPath';
+import { renameSurely } from './upload';
 
 // The panel has no ranges, and hands a token a file only whole, inside one JSON reply.
 const MAX_WHOLE_READ_BYTES = 20 * BYTES_PER_MB;
@@ -26,9 +28,6 @@ function skipping(bytes: number, sink: ByteSink): ByteSink {
 
 export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes): FileStore {
   const { panel, locate, list, stat } = folders;
-  const temporaryBeside = temporaryPaths(randomBytes);
-  const remove: FileStore['remove'] = (files) =>
-    removeThroughPanel(folders, files, { withContents: false });
 
   async function readWithToken(path: string) {
     const file = await stat(path);
@@ -55,27 +54,20 @@ export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes
   const move = async (from: string, to: string) =>
     movePath(panel, await locate(from), await locate(to));
 
-  async function putBack(aside: string, path: string) {
-    try {
-      if (!(await stat(path))) await move(aside, path);
-    } catch {
-      throw fileFailure('originalSetAside', path, { values: { aside: showName(aside) } });
-    }
-  }
-
   /** For a panel that will not rename over a file. */
   async function swap(from: string, to: string) {
-    const aside = temporaryBeside(to);
-    try {
-      await move(to, aside);
-      await move(from, to).catch(async (error) => {
-        if (!failedWith(error, 'outcomeUnknown') || (await stat(from))) throw error;
-      });
-    } catch (error) {
-      await putBack(aside, to);
-      throw error;
-    }
-    await remove([{ path: aside, isDir: false }]);
+    const aside = store.temporaryBeside(to);
+    const stranded = fileFailure('originalSetAside', to, { values: { aside: showName(aside) } });
+    const step = (source: string, target: string) =>
+      renameSurely({ stat, rename: move }, source, target);
+
+    await step(to, aside).catch((error) => {
+      throw failedWith(error, 'outcomeUnknown') ? stranded : error;
+    });
+    await step(from, to).catch(async (error) => {
+      throw (await outcomeOf(step(aside, to))) ? stranded : error;
+    });
+    await clearLeftovers(store, aside);
   }
 
   async function rename(from: string, to: string) {
@@ -90,14 +82,14 @@ export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes
     }
   }
 
-  return {
+  const store: FileStore = {
     concurrency: 4,
-    temporaryBeside,
+    temporaryBeside: temporaryPaths(randomBytes),
     list,
     stat,
     get,
     rename,
-    remove,
+    remove: (files) => removeThroughPanel(folders, files, { withContents: false }),
     removeWhole: (files) => removeThroughPanel(folders, files, { withContents: true }),
     async put(path, source, options) {
       // The panel would create a missing folder, and so bring back one that was just deleted.
@@ -107,4 +99,5 @@ export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes
     mkdir: async (path) => makeFolder(panel, await locate(path)).catch(explainWrite(path)),
     chmod: async (path, mode) => fileop(panel, 'chmod', [await locate(path)], { metadata: mode }),
   };
+  return store;
 }

@@ -8,12 +8,11 @@ import {
 import { showName } from '@/domain/remotePath';
 import type { ByteSource } from '@/platform/bytes.types';
 
-import { withDeadline } from '../transport/deadline';
 import { checkDestination, type Overwriting, requireEntry } from './lookups';
-import { type FileStore, outcomeOf } from './fileStore';
+import type { FileStore } from './fileStore';
+import { clearLeftovers } from './leftovers';
 import { realEntry } from './links';
 
-const CLEAN_UP_WAIT_MS = 5000;
 const OWNER_READ_WRITE = 0o600;
 
 interface UploadOptions extends TransferOptions, Overwriting {
@@ -52,7 +51,11 @@ async function copyMode(store: FileStore, { mode }: RemoteFile, copy: RemoteFile
 }
 
 /** Renames, and when the answer is lost, looks at whether it happened. */
-export async function renameSurely(store: FileStore, from: string, to: string) {
+export async function renameSurely(
+  store: Pick<FileStore, 'rename' | 'stat'>,
+  from: string,
+  to: string,
+) {
   try {
     await store.rename(from, to);
   } catch (error) {
@@ -85,6 +88,7 @@ export async function upload(
   const old = existing && (await realEntry(store, existing));
   const target = old?.path ?? path;
   const temporary = store.temporaryBeside(target);
+  await clearLeftovers(store);
   throwIfCancelled(signal);
   try {
     await store.put(temporary, watched(source, options), { signal });
@@ -100,9 +104,7 @@ export async function upload(
     await renameSurely(store, temporary, target);
     return { ...ready, path: target, name: showName(target) };
   } catch (error) {
-    // On a dead link the clean-up goes on alone, so that the owner hears of the failure now.
-    const cleanUp = store.remove([{ path: temporary, isDir: false }]);
-    await outcomeOf(withDeadline(cleanUp, CLEAN_UP_WAIT_MS, () => new Failure('cancelled')));
+    await clearLeftovers(store, temporary);
     throw renamed(error, temporary, path);
   }
 }

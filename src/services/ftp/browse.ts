@@ -20,7 +20,14 @@ import { ServerClock } from './serverClock';
 import type { Session } from './session';
 import type { Use, Work } from './sessionPool';
 
-function toFile(entry: Entry, path: string, modifiedAt: Date, linkTarget: string | null) {
+const UNDESCRIBED_HOME = { kind: 'dir', size: 0, modeBits: 0o700 } as const;
+
+function toFile(
+  entry: Pick<Entry, 'kind' | 'size' | 'modeBits'>,
+  path: string,
+  modifiedAt: Date,
+  linkTarget: string | null,
+) {
   return {
     path,
     name: showName(path),
@@ -80,6 +87,9 @@ export function createBrowser(mode: DataMode, read: <T>(use: Use, work: Work<T>)
       const itself = raw?.entries.find(({ name }) => name === '.');
       if (itself && exact?.entry?.kind === 'dir') clock.learn(itself, exact.entry);
       return raw && toListing(session, folder, raw, options);
+    }).catch((error) => {
+      if (failedWith(error, 'replyNotUnderstood')) return null;
+      throw error;
     });
     return listing ?? listOverData(folder, options);
   }
@@ -107,10 +117,12 @@ export function createBrowser(mode: DataMode, read: <T>(use: Use, work: Work<T>)
       ...(await describe(session, path)),
       dialect: session.dialect,
     }));
+    if (path === HOME)
+      return toFile(entry ?? UNDESCRIBED_HOME, HOME, new Date(entry?.time ?? 0), null);
     const described = entry && toFile(entry, path, clock.timeOf(entry), null);
     // ProFTPD's MLST calls a broken link missing, and betrays any other only by its mode of 777.
     const couldBeLink = described ? described.mode === '0777' : dialect !== 'pure-ftpd' || !missing;
-    return couldBeLink && path !== HOME ? findInParent(path, described, missing) : described;
+    return couldBeLink ? findInParent(path, described, missing) : described;
   }
 
   return { list, listOverData, stat };

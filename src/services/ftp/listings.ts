@@ -19,8 +19,9 @@ export interface RawListing {
   realFolder: string;
 }
 
-/** STAT does not say when it cuts a listing. Hosts choose large or round limits. */
-const couldBeCut = (count: number) => count >= 1000 || count % 50 === 0;
+/** STAT does not say when it cuts a listing. Limits are large or round, and ProFTPD has none. */
+const couldBeCut = ({ dialect }: Session, count: number) =>
+  dialect !== 'proftpd' && (count >= 1000 || count % 50 === 0);
 
 const isEntry = (entry: Entry | null) => entry !== null;
 
@@ -49,8 +50,9 @@ function statusEntries(reply: Reply): (Entry | null)[] {
 export async function listByStatus(session: Session, folder: string): Promise<RawListing | null> {
   const { reply, realFolder } = await sendInside(session, folder, 'STAT -a .');
   const entries = isStatus(reply) ? statusEntries(reply) : [];
-  if (entries.length === 0 || !entries.every(isEntry)) return null;
-  if (!couldBeCut(entries.length)) return { entries, incomplete: false, realFolder };
+  // Without ".", the server either hides dotfiles here or could not read the folder.
+  if (!entries.every(isEntry) || !entries.some(({ name }) => name === '.')) return null;
+  if (!couldBeCut(session, entries.length)) return { entries, incomplete: false, realFolder };
 
   // In reverse order the last entry comes first, and a whole listing has it too.
   const reversed = (await sendInside(session, folder, 'STAT -ar .')).reply;
@@ -81,10 +83,14 @@ export async function listByTransfer(
   const { reply, realFolder } = await sendInside(session, folder, 'FEAT');
   const hasFacts = reply.lines.some((line) => /^ ?MLS[TD]\b/i.test(line));
   const command = hasFacts ? 'MLSD' : 'LIST -a';
-  const { lines, incomplete } = await receiveLines(session, mode, folder, command);
-  // Both servers list "." in any folder that they can read, and report success in one they cannot.
-  if (lines.length === 0 && session.dialect !== 'unknown')
-    throw fileFailure('permissionDenied', folder);
+  const unreadable = fileFailure('permissionDenied', folder);
+  const { lines, incomplete } = await receiveLines(session, mode, folder, command).catch(
+    (error) => {
+      throw failedWith(error, 'refused') ? unreadable : error;
+    },
+  );
+  // Both servers list "." in any folder that they can read.
+  if (lines.length === 0 && session.dialect !== 'unknown') throw unreadable;
   const now = Date.now();
   const entries = lines.map((line) => (hasFacts ? parseFactsLine(line) : parseLongLine(line, now)));
   const understood = entries.filter(isEntry);

@@ -18,7 +18,10 @@ const CAUSES: [RegExp, FailureKind][] = [
   [/(permission denied|operation not permitted)$/im, 'permissionDenied'],
 ];
 
-export const wordsOf = ({ lines }: Reply) =>
+const CONNECTION_LIMIT =
+  /(too many|maximum number of) (allowed )?(conn|user|client|host|sess)|\(the maximum\)/i;
+
+const wordsOf = ({ lines }: Reply) =>
   lines
     .slice(0, SHOWN_LINES)
     .map((line) => showPath(pathFromBytes(line.replace(/^\d{3}[ -]?/, ''))))
@@ -37,8 +40,7 @@ export function refusal(reply: Reply, path: string): Failure {
 /** Why the server turned us away at the door. ProFTPD reports its connection limit with a 530. */
 export function loginRefusal(reply: Reply): Failure {
   const text = reply.lines.join('\n');
-  if (/too many (conn|user|client|sess)|maximum|already connected/i.test(text))
-    return new Failure('ftpBusy');
+  if (CONNECTION_LIMIT.test(text)) return new Failure('ftpBusy');
   if (/\b(TLS|SSL|cleartext|encryption)\b/i.test(text)) return new Failure('ftpNeedsTls');
   return new Failure(reply.code === 530 ? 'signInRefused' : 'ftpUnavailable');
 }

@@ -35,7 +35,7 @@ export class ServerClock {
     if (!exact || listed.precision !== 'minute') return;
     const offset = listed.time - Math.floor(exact.time / MINUTE) * MINUTE;
     const isZone = offset % (15 * MINUTE) === 0 && Math.abs(offset) <= 14 * HOUR;
-    if (!isZone || this.knownOffset(listed.time) !== undefined) return;
+    if (!isZone || this.knownOffset(listed.time) === offset) return;
     this.samples.push({ listed: listed.time, offset });
     this.samples.sort((a, b) => a.listed - b.listed);
   }

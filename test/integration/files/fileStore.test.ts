@@ -257,7 +257,7 @@ describe('the panel', () => {
       wipe(sandbox.accounts.fresh.folder);
       writeTree(sandbox.accounts.fresh, tree);
       const address = { authMode, fileRoute: 'panel' as const };
-      return connect('fresh', { address, randomBytes }).files.store();
+      return connect('fresh', { address }).files.store();
     }),
   );
 });
