@@ -16,7 +16,7 @@ export const fileFailures = defineStrings({
       'The FTP data connection did not get through. Try turning passive mode off for this server.',
     activeDataFailed:
       'The FTP data connection did not get through. Try turning passive mode on for this server.',
-    transferIncomplete: 'Only part of %{name} arrived. Try again.',
+    transferIncomplete: 'The connection failed before all of %{name} had arrived. Try again.',
     accountFull: 'The account is out of space, so %{name} was not saved. Free up space first.',
     permissionDenied: 'The server denies access to %{name}. Check its permissions.',
     folderNotEmpty: 'Folder is not empty',
@@ -36,7 +36,7 @@ export const fileFailures = defineStrings({
       '%{name} is too large to read with an API token. Add an FTP password, or sign in with the account password.',
     tailNeedsFtp: 'Reading only the end of a file as large as %{name} needs FTP.',
     originalSetAside:
-      'The connection failed while %{name} was being replaced. If it is missing, rename %{aside} in the same folder to get it back.',
+      'The connection failed while %{name} was being replaced. Try again now. If it is missing later, rename %{aside} in the same folder to get it back.',
     nameUnsafe:
       'Over this connection the server could mistake the name “%{name}” for another, so nothing was done.',
     nameInvalid: 'A name cannot hold a slash, or be just one or two dots.',
@@ -64,7 +64,7 @@ export const fileFailures = defineStrings({
       'La conexión de datos FTP no se estableció. Prueba a desactivar el modo pasivo en este servidor.',
     activeDataFailed:
       'La conexión de datos FTP no se estableció. Prueba a activar el modo pasivo en este servidor.',
-    transferIncomplete: 'Solo llegó una parte de %{name}. Inténtalo de nuevo.',
+    transferIncomplete: 'La conexión falló antes de que llegara todo %{name}. Inténtalo de nuevo.',
     accountFull:
       'La cuenta no tiene espacio, así que %{name} no se guardó. Libera espacio primero.',
     permissionDenied: 'El servidor deniega el acceso a %{name}. Revisa sus permisos.',
@@ -85,7 +85,7 @@ export const fileFailures = defineStrings({
       '%{name} es demasiado grande para leerlo con un token de API. Añade una contraseña FTP o entra con la contraseña de la cuenta.',
     tailNeedsFtp: 'Para leer solo el final de un archivo tan grande como %{name} hace falta FTP.',
     originalSetAside:
-      'La conexión falló mientras se reemplazaba %{name}. Si falta, cambia el nombre de %{aside} en la misma carpeta para recuperarlo.',
+      'La conexión falló mientras se reemplazaba %{name}. Inténtalo de nuevo ahora. Si después falta, cambia el nombre de %{aside} en la misma carpeta para recuperarlo.',
     nameUnsafe:
       'Con esta conexión el servidor podría confundir el nombre «%{name}» con otro, así que no se hizo nada.',
     nameInvalid: 'Un nombre no puede llevar una barra ni ser solo uno o dos puntos.',

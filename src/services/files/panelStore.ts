@@ -1,16 +1,15 @@
 import { failedWith } from '@/domain/failure';
 import { fileFailure, type GetOptions, throwIfCancelled } from '@/domain/file';
-import { parentPath, showName } from '@/domain/remotePath';
+import { parentPath } from '@/domain/remotePath';
 import { BYTES_PER_MB } from '@/i18n/format';
 import type { ByteSink } from '@/platform/bytes.types';
 
-import { fileop, makeFolder, movePath, readFileBytes, uploadFile } from '../panel/fileman';
-import { type FileStore, outcomeOf } from './fileStore';
-import { clearLeftovers } from './leftovers';
+import { fileop, makeFolder, readFileBytes, uploadFile } from '../panel/fileman';
+import type { FileStore } from './fileStore';
 import { explainWrite, type PanelFolders } from './panelFolders';
 import { removeThroughPanel } from './panelRemoval';
+import { createPanelRename } from './panelRename';
 import { type RandomBytes, temporaryPaths } from './temporaryPath';
-import { renameSurely } from './upload';
 
 // The panel has no ranges, and hands a token a file only whole, inside one JSON reply.
 const MAX_WHOLE_READ_BYTES = 20 * BYTES_PER_MB;
@@ -28,6 +27,7 @@ function skipping(bytes: number, sink: ByteSink): ByteSink {
 
 export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes): FileStore {
   const { panel, locate, list, stat } = folders;
+  const { rename, recover } = createPanelRename(folders);
 
   async function readWithToken(path: string) {
     const file = await stat(path);
@@ -51,44 +51,13 @@ export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes
     await wanted.write(bytes);
   }
 
-  const move = async (from: string, to: string) =>
-    movePath(panel, await locate(from), await locate(to));
-
-  /** For a panel that will not rename over a file. */
-  async function swap(from: string, to: string) {
-    const aside = store.temporaryBeside(to);
-    const stranded = fileFailure('originalSetAside', to, { values: { aside: showName(aside) } });
-    const step = (source: string, target: string) =>
-      renameSurely({ stat, rename: move }, source, target);
-
-    await step(to, aside).catch((error) => {
-      throw failedWith(error, 'outcomeUnknown') ? stranded : error;
-    });
-    await step(from, to).catch(async (error) => {
-      throw (await outcomeOf(step(aside, to))) ? stranded : error;
-    });
-    await clearLeftovers(store, aside);
-  }
-
-  async function rename(from: string, to: string) {
-    try {
-      await move(from, to);
-    } catch (error) {
-      if (!failedWith(error, 'refused')) throw error;
-      const [source, obstacle] = await Promise.all([stat(from), stat(to)]);
-      if (!source) throw fileFailure('notFound', from);
-      if (!obstacle || obstacle.isDir || source.isDir) throw error;
-      await swap(from, to);
-    }
-  }
-
   const store: FileStore = {
     concurrency: 4,
     temporaryBeside: temporaryPaths(randomBytes),
-    list,
-    stat,
+    list: (folder) => recover().then(() => list(folder)),
+    stat: (path) => recover().then(() => stat(path)),
     get,
-    rename,
+    rename: (from, to) => rename(store, from, to),
     remove: (files) => removeThroughPanel(folders, files, { withContents: false }),
     removeWhole: (files) => removeThroughPanel(folders, files, { withContents: true }),
     async put(path, source, options) {

@@ -91,11 +91,16 @@ export async function upload(
   await clearLeftovers(store);
   throwIfCancelled(signal);
   try {
-    await store.put(temporary, watched(source, options), { signal });
+    await store.put(temporary, watched(source, options), { signal }).catch((error) => {
+      // Only the temporary file is in doubt, and that will be deleted.
+      throw failedWith(error, 'outcomeUnknown') ? fileFailure('transferIncomplete', path) : error;
+    });
     const [sent, newcomer] = await Promise.all([
-      requireEntry(store, temporary),
+      store.stat(temporary),
       overwrite ? null : store.stat(target),
     ]);
+    // ProFTPD confirms an upload that passes the quota, and then deletes it.
+    if (!sent) throw fileFailure('accountFull', path);
     if (sent.size !== source.size) throw fileFailure('transferIncomplete', path);
     if (newcomer) throw fileFailure('alreadyExists', path);
     const ready = old ? await copyMode(store, old, sent) : sent;

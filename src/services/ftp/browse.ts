@@ -52,7 +52,8 @@ function targetOf({ target }: Entry, realFolder: string, home: string): string |
 
 /** Reads folders and single entries. `read` lends a connection. */
 export function createBrowser(mode: DataMode, read: <T>(use: Use, work: Work<T>) => Promise<T>) {
-  const clock = new ServerClock();
+  let serverClock: ServerClock | undefined;
+  const clockOf = ({ dialect }: Session) => (serverClock ??= new ServerClock(dialect));
 
   async function toListing(
     session: Session,
@@ -60,6 +61,7 @@ export function createBrowser(mode: DataMode, read: <T>(use: Use, work: Work<T>)
     raw: RawListing,
     options: ListOptions,
   ) {
+    const clock = clockOf(session);
     const pathOf = (entry: Entry) => joinPath(folder, pathFromBytes(entry.name));
     const exactly = async (entry: Entry) => (await describe(session, pathOf(entry))).entry;
     const entries = raw.entries.filter(({ name }) => isEntryName(name));
@@ -85,7 +87,7 @@ export function createBrowser(mode: DataMode, read: <T>(use: Use, work: Work<T>)
         options.times === 'rough' ? null : describe(session, folder),
       ]);
       const itself = raw?.entries.find(({ name }) => name === '.');
-      if (itself && exact?.entry?.kind === 'dir') clock.learn(itself, exact.entry);
+      if (itself && exact?.entry?.kind === 'dir') clockOf(session).learn(itself, exact.entry);
       return raw && toListing(session, folder, raw, options);
     }).catch((error) => {
       if (failedWith(error, 'replyNotUnderstood')) return null;
@@ -119,7 +121,7 @@ export function createBrowser(mode: DataMode, read: <T>(use: Use, work: Work<T>)
     }));
     if (path === HOME)
       return toFile(entry ?? UNDESCRIBED_HOME, HOME, new Date(entry?.time ?? 0), null);
-    const described = entry && toFile(entry, path, clock.timeOf(entry), null);
+    const described = entry && toFile(entry, path, new Date(entry.time), null);
     // ProFTPD's MLST calls a broken link missing, and betrays any other only by its mode of 777.
     const couldBeLink = described ? described.mode === '0777' : dialect !== 'pure-ftpd' || !missing;
     return couldBeLink ? findInParent(path, described, missing) : described;

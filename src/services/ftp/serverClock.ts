@@ -1,3 +1,4 @@
+import type { Dialect } from './dialect';
 import type { Entry } from './entries';
 
 const MINUTE = 60_000;
@@ -29,13 +30,20 @@ function edges(entries: Entry[], span: number): Entry[] {
 
 /** Listings are in the server's time zone, which FTP never names. This learns it from samples. */
 export class ServerClock {
+  private readonly hasOneOffset: boolean;
   private samples: Sample[] = [];
+
+  constructor(dialect: Dialect) {
+    // It shows every time, in any season, with the offset that held when it started.
+    this.hasOneOffset = dialect === 'pure-ftpd';
+  }
 
   learn(listed: Entry, exact: Entry | null) {
     if (!exact || listed.precision !== 'minute') return;
     const offset = listed.time - Math.floor(exact.time / MINUTE) * MINUTE;
     const isZone = offset % (15 * MINUTE) === 0 && Math.abs(offset) <= 14 * HOUR;
     if (!isZone || this.knownOffset(listed.time) === offset) return;
+    if (this.hasOneOffset) this.samples = [];
     this.samples.push({ listed: listed.time, offset });
     this.samples.sort((a, b) => a.listed - b.listed);
   }
@@ -64,6 +72,7 @@ export class ServerClock {
   }
 
   private knownOffset(listed: number): number | undefined {
+    if (this.hasOneOffset) return this.samples[0]?.offset;
     const [before, after] = this.around(listed);
     if (before && before.offset === after?.offset && after.listed - before.listed <= STEADY_SPAN)
       return before.offset;

@@ -33,10 +33,14 @@ export interface Transfer {
 }
 
 function explain(reply: Reply, { mode, path }: Transfer, connected: boolean): Failure {
-  if (reply.code === 522 || (reply.code === 425 && connected))
+  const { code, lines } = reply;
+  // So ProFTPD and vsftpd answer when they demand a resumed TLS session, which phones cannot give.
+  if (code === 522 || (code === 425 && /not permitted/i.test(lines.join())))
     return new Failure('ftpDataNotSecured');
-  if (reply.code === 425) return mode.failure();
-  return reply.code === 426 ? fileFailure('transferIncomplete', path) : refusal(reply, path);
+  if (code === 425 && !connected) return mode.failure();
+  return code === 425 || code === 426
+    ? fileFailure('transferIncomplete', path)
+    : refusal(reply, path);
 }
 
 async function sendCommand(transfer: Transfer, inStep: (reply: Reply) => boolean): Promise<Reply> {
@@ -95,6 +99,8 @@ async function run(
     await watchdog.guard(moveData().catch(awaitExplanation));
     watchdog.pause();
     state.handedOn = transfer.handOn?.() ?? false;
+    // A cancel would now close a connection that others are using, and spare nothing.
+    if (state.handedOn) signal?.removeEventListener('abort', cancel);
     return await watchdog.guard(
       withDeadline(confirmed, confirmationMs, () => control.failure('timeout')),
     );

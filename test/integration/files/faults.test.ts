@@ -97,8 +97,11 @@ async function attempt(route: Route, at: string, job: string, fault?: string, st
   );
   const { store, close } = await route.open(sockets);
   const result = await JOBS[job].run(store, at).catch((error) => error);
-  close();
   clearInterval(clock);
+  // The link returns, and the screen refreshes.
+  strikeAt = Infinity;
+  if (result?.kind === 'originalSetAside') await store.list(at);
+  close();
   if (fault === 'fill') {
     await filling;
     fs.rmSync(join(route.folder, 'ballast'), { force: true });
@@ -111,10 +114,6 @@ function problemsAfter(folder: string, job: string, result): string[] {
   if (result instanceof Error && !(result instanceof Failure)) return [`threw ${result.stack}`];
   const disk = onDisk(folder);
   const wanted = { ...BEFORE, ...JOBS[job].after };
-  // A panel that goes silent between its two renames leaves the original where the failure says.
-  const nameOfA =
-    disk.a === undefined && result?.kind === 'originalSetAside' ? result.detail.values.aside : 'a';
-  disk.a = disk[nameOfA];
   const failed = (name: string) =>
     result instanceof Failure || result?.failed?.some(({ file }) => file.name === name);
   const names = Object.keys({ ...wanted, ...disk }).filter((name) => !name.startsWith('.'));
@@ -127,7 +126,7 @@ function problemsAfter(folder: string, job: string, result): string[] {
         (name) => `${name} holds ${disk[name]?.length} bytes after ${result?.kind ?? 'success'}`,
       ),
     job === 'move' && ![disk.a, disk.b].includes(BEFORE.b) && 'the moved file is lost',
-    job !== 'move' && disk.a && fs.statSync(join(folder, nameOfA)).mode & 0o77 && 'a lost its mode',
+    job !== 'move' && disk.a && fs.statSync(join(folder, 'a')).mode & 0o77 && 'a lost its mode',
     result?.kind === 'unexpected' && 'the cause is not named',
   ].filter(Boolean);
 }
@@ -151,6 +150,7 @@ function survivesFaults(route: () => Route) {
         const folder = join(route().folder, `run-${run}`);
         const problems = problemsAfter(folder, job, result);
         expect({ run, job, fault, problems }).toEqual({ run, job, fault, problems: [] });
+        if (fault === 'fill') expect(result?.kind ?? 'accountFull').toBe('accountFull');
         fs.rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
         const outcome = `${fault}: ${result?.kind ?? result?.stoppedBy?.kind ?? 'success'}`;
         outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
