@@ -9,6 +9,7 @@ test.each([
   ['a timeout', 'outcomeUnknown', new Failure('timeout')],
   ['a gateway that gave up', 'outcomeUnknown', reply(504, '')],
   ['half a reply', 'outcomeUnknown', reply(200, '{"status":1,"da')],
+  ['a damaged reply', 'outcomeUnknown', new Failure('replyDamaged')],
   ['a closed port', 'portClosed', new Failure('portClosed')],
   ['a rate limit', 'tooManyRequests', reply(429, '')],
 ])('after %s a write fails with %s, and is not sent again', async (_, kind, outcome) => {

@@ -26,6 +26,14 @@ export interface Pass {
   headers: Record<string, string>;
 }
 
+const ANSWER_LOST = ['timeout', 'connectionLost', 'cancelled', 'unexpected'] as const;
+const ANSWER_GARBLED = [
+  'serverError',
+  'replyNotUnderstood',
+  'replyTooLarge',
+  'replyDamaged',
+] as const;
+
 const loginReply = z.object({ security_token: z.string().regex(/^\/cpsess\d+$/) });
 
 /** The panel's requests, one by one. When a secret may be used is the client's concern. */
@@ -91,9 +99,9 @@ export function createChannel(options: ChannelOptions) {
         return await send(pass, call, { ...extra, repeatable: false });
       } catch (error) {
         if (extra.signal?.aborted) throw error;
-        const lost = failedWith(error, 'timeout', 'connectionLost', 'cancelled');
-        const garbled = failedWith(error, 'serverError', 'replyNotUnderstood', 'replyTooLarge');
-        throw lost || garbled ? new Failure('outcomeUnknown') : error;
+        throw failedWith(error, ...ANSWER_LOST, ...ANSWER_GARBLED)
+          ? new Failure('outcomeUnknown')
+          : error;
       }
     },
 
