@@ -21,6 +21,9 @@ export const diskShare = (info: AccountInfo) => shareUsed(info.diskUsedMB, info.
 
 export const isOverQuota = (info: AccountInfo) => fullness(diskShare(info)) === 'full';
 
+export const isOutOfFiles = (info: AccountInfo) =>
+  fullness(shareUsed(info.filesUsed, info.filesLimit)) === 'full';
+
 export interface FreedSpace {
   bytes: number;
   files: number;

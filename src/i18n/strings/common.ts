@@ -31,6 +31,7 @@ export const common = defineStrings({
     gone: 'Not found',
     overQuota: {
       title: 'Over quota: %{usage}',
+      files: 'Over quota: %{usage} files',
       message: 'Mail and uploads may fail. Deleting still works.',
     },
     deleted: 'Deleted %{name}',
@@ -114,6 +115,7 @@ export const common = defineStrings({
     gone: 'No encontrado',
     overQuota: {
       title: 'Cuota superada: %{usage}',
+      files: 'Cuota superada: %{usage} archivos',
       message: 'El correo y las subidas pueden fallar. Aún puedes eliminar.',
     },
     deleted: 'Se eliminó %{name}',
