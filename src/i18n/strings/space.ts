@@ -1,3 +1,118 @@
 import { defineStrings } from '../defineStrings';
 
-export const space = defineStrings({ en: {}, es: {} });
+export const space = defineStrings({
+  en: {
+    stop: 'Stop',
+    items: { one: '1 item', other: '%{count} items' },
+    files: { one: '1 file', other: '%{count} files' },
+    folders: { one: '1 folder', other: '%{count} folders' },
+    delete: {
+      frees: 'This frees %{size} and cannot be undone.',
+      final: 'This cannot be undone.',
+      onlyEmpty: 'A folder is deleted only if it is empty.',
+      onlyLink: 'Only the link is deleted, not what it leads to.',
+      more: 'and %{count} more',
+      done: 'Deleted %{count} items',
+      freed: '%{text} · freed %{size}',
+      doneSome: '%{count} deleted · freed %{size}',
+      left: { one: '1 item was not deleted', other: '%{count} items were not deleted' },
+      notEmpty: 'Nothing was deleted. Empty %{name} first, then delete it.',
+      emptyFirst: 'Empty it first.',
+    },
+    empty: {
+      action: 'Empty this folder',
+      title: 'Empty %{name}?',
+      counting: 'Counting',
+      holds: '%{files} and %{folders}',
+      holdsAtLeast: 'At least %{files} and %{folders}',
+      message: 'All of it is deleted for good. The folder itself stays.',
+      already: 'This folder is already empty.',
+      typeName: 'Type “%{name}” to confirm',
+      confirm: 'Empty folder',
+      deleting: 'Deleting',
+      progress: 'Deleted %{count} of %{total}',
+      stopped: { one: 'Stopped after 1 item', other: 'Stopped after %{count} items' },
+      done: 'Emptied %{name}',
+    },
+    risk: {
+      site: { title: 'This takes a website down', message: 'Served from here: %{sites}' },
+      mainSite: {
+        title: 'This takes a website down',
+        message: 'This folder usually holds the account’s main website.',
+      },
+      unchecked: {
+        title: 'A website may be in here',
+        message: 'The panel has not answered, so this could not be checked.',
+      },
+      mail: {
+        title: 'This deletes stored mail',
+        message: 'It can also break mailboxes. Clean up each mailbox from Email instead.',
+      },
+      etc: {
+        title: 'This breaks mailbox sign-in',
+        message: 'The panel keeps mailbox passwords, quotas and filters here.',
+      },
+      ssl: {
+        title: 'This deletes certificates',
+        message: 'The panel keeps your sites’ certificates and private keys here.',
+      },
+    },
+  },
+  es: {
+    stop: 'Detener',
+    items: { one: '1 elemento', other: '%{count} elementos' },
+    files: { one: '1 archivo', other: '%{count} archivos' },
+    folders: { one: '1 carpeta', other: '%{count} carpetas' },
+    delete: {
+      frees: 'Libera %{size} y no se puede deshacer.',
+      final: 'No se puede deshacer.',
+      onlyEmpty: 'Una carpeta solo se elimina si está vacía.',
+      onlyLink: 'Solo se elimina el enlace, no aquello a lo que lleva.',
+      more: 'y %{count} más',
+      done: 'Se eliminaron %{count} elementos',
+      freed: '%{text} · %{size} liberados',
+      doneSome: 'Eliminados: %{count} · %{size} liberados',
+      left: { one: 'No se eliminó 1 elemento', other: 'No se eliminaron %{count} elementos' },
+      notEmpty: 'No se eliminó nada. Vacía %{name} primero y luego elimínala.',
+      emptyFirst: 'Vacíala primero.',
+    },
+    empty: {
+      action: 'Vaciar esta carpeta',
+      title: '¿Vaciar %{name}?',
+      counting: 'Contando',
+      holds: '%{files} y %{folders}',
+      holdsAtLeast: 'Al menos %{files} y %{folders}',
+      message: 'Todo se elimina para siempre. La carpeta se conserva.',
+      already: 'Esta carpeta ya está vacía.',
+      typeName: 'Escribe «%{name}» para confirmar',
+      confirm: 'Vaciar carpeta',
+      deleting: 'Eliminando',
+      progress: 'Eliminados %{count} de %{total}',
+      stopped: { one: 'Detenido tras 1 elemento', other: 'Detenido tras %{count} elementos' },
+      done: 'Se vació %{name}',
+    },
+    risk: {
+      site: { title: 'Un sitio web dejará de funcionar', message: 'Se sirve desde aquí: %{sites}' },
+      mainSite: {
+        title: 'Un sitio web dejará de funcionar',
+        message: 'Esta carpeta suele contener el sitio principal de la cuenta.',
+      },
+      unchecked: {
+        title: 'Aquí puede haber un sitio web',
+        message: 'El panel no ha respondido, así que no se pudo comprobar.',
+      },
+      mail: {
+        title: 'Se elimina correo guardado',
+        message: 'También puede dañar los buzones. Mejor limpia cada buzón desde Correo.',
+      },
+      etc: {
+        title: 'No se podrá entrar en los buzones',
+        message: 'El panel guarda aquí las contraseñas, cuotas y filtros de los buzones.',
+      },
+      ssl: {
+        title: 'Se eliminan certificados',
+        message: 'El panel guarda aquí los certificados y las claves privadas de tus sitios.',
+      },
+    },
+  },
+});

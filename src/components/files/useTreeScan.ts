@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { useServerQuery } from '@/hooks/useServerQuery';
+import { scanQuery, type Scan } from '@/stores/scans';
+
+import { useCancellable } from './useCancellable';
+
+/**
+ * Measures a folder. `data` fills in while the scan runs, and `stop` keeps what it has found.
+ * A scan costs the server much, so a finished one is not repeated unasked within `keptMs`.
+ */
+export function useTreeScan(folder: string, { keptMs }: { keptMs: number }) {
+  const job = useCancellable();
+  const [soFar, setSoFar] = useState<Scan>();
+
+  const query = scanQuery(folder, () => {
+    setSoFar(undefined);
+    return { signal: job.begin(), onProgress: setSoFar };
+  });
+  const { data, error, dataUpdatedAt, refetch, isFetching } = useServerQuery(query, {
+    staleTime: Infinity,
+    gcTime: keptMs,
+    structuralSharing: false,
+  });
+
+  return {
+    data: isFetching ? (soFar ?? data) : data,
+    error: isFetching ? null : error,
+    dataUpdatedAt,
+    refetch,
+    running: isFetching,
+    stop: job.cancel,
+  };
+}

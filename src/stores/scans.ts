@@ -1,0 +1,76 @@
+import { failedWith } from '@/domain/failure';
+import type { RemoteFile } from '@/domain/file';
+import { isWithin, parentPath } from '@/domain/remotePath';
+import { scanTree, type FolderUsage, type TreeScan } from '@/services/files/scan';
+
+import { serverQuery } from './serverData';
+
+export interface Scan extends TreeScan {
+  /** It was cancelled, and holds what it had found by then. */
+  stopped?: boolean;
+}
+
+type Amount = Pick<FolderUsage, 'bytes' | 'files' | 'folders'>;
+
+/** `begin` is called at the start of each scan, for its signal and its progress. */
+export const scanQuery = (folder: string, begin?: () => Parameters<typeof scanTree>[2]) =>
+  serverQuery(['scan', folder], async ({ files }): Promise<Scan> => {
+    const options = begin?.();
+    let latest: TreeScan | undefined;
+    const onProgress = (picture: TreeScan) => options?.onProgress?.((latest = picture));
+    return scanTree(await files.store(), folder, { ...options, onProgress }).catch((error) => {
+      if (latest && failedWith(error, 'cancelled')) return { ...latest, stopped: true };
+      throw error;
+    });
+  });
+
+/** Takes each loss off its folder, and off every folder above it. */
+function subtract(
+  scan: Scan,
+  losses: (Amount & { path: string })[],
+  isGone: (path: string) => boolean,
+): Scan {
+  const lost = new Map<string, Amount>();
+  for (const loss of losses) {
+    for (let path = loss.path, below = ''; path !== below; below = path, path = parentPath(path)) {
+      const { bytes = 0, files = 0, folders = 0 } = lost.get(path) ?? {};
+      lost.set(path, {
+        bytes: bytes + loss.bytes,
+        files: files + loss.files,
+        folders: folders + loss.folders,
+      });
+    }
+  }
+  function reduce<T extends FolderUsage>(usage: T): T {
+    const less = (by: keyof Amount) => Math.max(0, usage[by] - (lost.get(usage.path)?.[by] ?? 0));
+    return { ...usage, bytes: less('bytes'), files: less('files'), folders: less('folders') };
+  }
+  const rerank = (ranking: FolderUsage[], by: keyof Amount) =>
+    ranking
+      .map(reduce)
+      .filter((usage) => usage[by] > 0 && !isGone(usage.path))
+      .sort((a, b) => b[by] - a[by]);
+  return {
+    ...reduce(scan),
+    topFolders: rerank(scan.topFolders, 'bytes'),
+    largestFiles: scan.largestFiles.filter(({ path }) => !isGone(path)),
+    largestFolders: rerank(scan.largestFolders, 'bytes'),
+    mostFiles: rerank(scan.mostFiles, 'files'),
+  };
+}
+
+export function withoutFiles(scan: Scan, files: RemoteFile[]): Scan {
+  const gone = new Set(files.map(({ path }) => path));
+  const losses = files
+    .filter(({ isLink }) => !isLink)
+    .map(({ path, size, isDir }) => ({
+      path: parentPath(path),
+      bytes: size,
+      files: Number(!isDir),
+      folders: Number(isDir),
+    }));
+  return subtract(scan, losses, (path) => gone.has(path));
+}
+
+export const withEmptied = (scan: Scan, folder: FolderUsage): Scan =>
+  subtract(scan, [folder], (path) => isWithin(path, folder.path));
