@@ -1,0 +1,131 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { useOnline } from '@/hooks/useOnline';
+import { useTask } from '@/hooks/useTask';
+import { t } from '@/i18n';
+import { formatBytes, formatUsage } from '@/i18n/format';
+import { present } from '@/stores/overlays';
+import {
+  isActive,
+  needsConsent,
+  removeTransfers,
+  retryTransfer,
+  useTransfers,
+  type Transfer,
+} from '@/stores/transfers';
+
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { List } from '../List';
+import { Meter } from '../Meter';
+import { Sheet } from '../overlay/Sheet';
+import { Row } from '../Row';
+import { confirmReplace } from './confirmReplace';
+
+const MOST_IN_SHORT_SHEET = 5;
+const TONES = { waiting: 'neutral', running: 'accent', done: 'success', failed: 'danger' } as const;
+
+export const showTransfers = () => present((close) => <TransfersSheet onClose={close} />);
+
+function TransfersSheet({ onClose }: { onClose: () => void }) {
+  const transfers = useTransfers((state) => state.transfers);
+  const isBusy = transfers.some(isActive);
+  const isLong = transfers.length > MOST_IN_SHORT_SHEET;
+  const hasDownloads = transfers.some(({ direction }) => direction === 'download');
+  useEffect(() => {
+    if (transfers.length === 0) onClose();
+  }, [transfers, onClose]);
+
+  return (
+    <Sheet
+      title={t('transfers.title')}
+      subtitle={hasDownloads ? t('transfers.keptUntil') : undefined}
+      tall={isLong}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="tinted"
+          tone={isBusy ? 'danger' : 'accent'}
+          label={t(isBusy ? 'transfers.cancelAll' : 'transfers.clear')}
+          onPress={() => removeTransfers(isBusy ? isActive : () => true)}
+        />
+      }
+    >
+      {isLong ? (
+        <List
+          items={transfers}
+          keyOf={({ id }) => String(id)}
+          renderRow={(transfer) => <TransferRow transfer={transfer} />}
+          whenEmpty={null}
+        />
+      ) : (
+        transfers.map((transfer) => <TransferRow key={transfer.id} transfer={transfer} />)
+      )}
+    </Sheet>
+  );
+}
+
+function describe({ state, direction, failure, doneBytes, totalBytes }: Transfer) {
+  if (failure) return failure.message;
+  if (state === 'running') return formatUsage(doneBytes, totalBytes, formatBytes);
+  const stage = t(state === 'done' ? `transfers.done.${direction}` : 'transfers.waiting');
+  return `${stage} · ${formatBytes(totalBytes)}`;
+}
+
+function TransferRow({ transfer }: { transfer: Transfer }) {
+  const { id, name, state, direction, doneBytes, totalBytes } = transfer;
+  const online = useOnline();
+
+  async function retry() {
+    if (!needsConsent(transfer)) retryTransfer(transfer);
+    else if (await confirmReplace(name)) retryTransfer(transfer, { overwrite: true });
+  }
+
+  return (
+    <Row
+      title={name}
+      detail={describe(transfer)}
+      lines={state === 'failed' ? 0 : 2}
+      icon={`cloud-${direction}-outline`}
+      tone={TONES[state]}
+      control={
+        <View style={{ flexDirection: 'row' }}>
+          <ShareButton transfer={transfer} />
+          {state === 'failed' && (
+            <IconButton
+              variant="plain"
+              icon="refresh"
+              label={t('transfers.retry', { name })}
+              disabled={!online}
+              onPress={retry}
+            />
+          )}
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t(isActive(transfer) ? 'transfers.cancel' : 'transfers.remove', { name })}
+            onPress={() => removeTransfers((other) => other.id === id)}
+          />
+        </View>
+      }
+    >
+      {state === 'running' && <Meter share={doneBytes / Math.max(1, totalBytes)} />}
+    </Row>
+  );
+}
+
+export function ShareButton({ transfer: { name, copy } }: { transfer: Transfer }) {
+  const received = copy && 'share' in copy ? copy : null;
+  const share = useTask(async () => received?.share());
+  return (
+    received && (
+      <IconButton
+        variant="plain"
+        icon="share-outline"
+        label={t('transfers.share', { name })}
+        onPress={share.run}
+      />
+    )
+  );
+}

@@ -1,0 +1,29 @@
+import type { RemoteFile } from './file';
+
+const EXTENSIONS = {
+  image: 'jpg jpeg png gif webp avif bmp ico heic',
+  code: 'php phtml html htm shtml css scss less js mjs cjs ts jsx tsx vue json xml svg py pl cgi rb sh twig tpl',
+  settings: 'htaccess htpasswd env ini conf config cnf yml yaml toml',
+  archive: 'zip tar gz tgz bz2',
+  database: 'sql',
+  video: 'mp4 m4v mov webm avi mkv',
+  audio: 'mp3 m4a wav ogg flac',
+  document: 'pdf doc docx xls xlsx ppt pptx odt ods',
+  binary: 'woff woff2 ttf otf eot rar 7z xz wpress sqlite psd tif tiff mo so exe iso',
+};
+
+export type FileKind = keyof typeof EXTENSIONS | 'folder' | 'link' | 'text';
+export type NamedFile = Pick<RemoteFile, 'name'> & Partial<Pick<RemoteFile, 'isDir' | 'isLink'>>;
+
+const KINDS = new Map(
+  Object.entries(EXTENSIONS).flatMap(([kind, extensions]) =>
+    extensions.split(' ').map((extension) => [`.${extension}`, kind as FileKind]),
+  ),
+);
+
+/** By the name alone. What is unknown counts as text, until its bytes say otherwise. */
+export function fileKind({ name, isDir, isLink }: NamedFile): FileKind {
+  if (isDir) return 'folder';
+  if (isLink) return 'link';
+  return KINDS.get(name.slice(name.lastIndexOf('.')).toLowerCase()) ?? 'text';
+}

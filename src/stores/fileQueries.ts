@@ -1,0 +1,19 @@
+import type { FileStore } from '@/services/files/fileStore';
+
+import { accountQuery } from './accountQueries';
+import { onServer, refreshServerData, serverQuery } from './serverData';
+
+export const allFolders = { key: ['folder'] };
+
+export const folderQuery = (path: string) =>
+  serverQuery([...allFolders.key, path], async ({ files }) => (await files.store()).list(path));
+
+/** Works on the open server's files, over whichever route is in use. */
+export const onFiles = <T>(work: (store: FileStore) => Promise<T>) =>
+  onServer(async ({ files }) => work(await files.store()));
+
+export const refreshFiles = () => void refreshServerData([allFolders, accountQuery]);
+
+/** Listings and disk figures are read again even on failure, since the change may have happened. */
+export const changeFiles = <T>(change: (store: FileStore) => Promise<T>) =>
+  onFiles(change).finally(refreshFiles);
