@@ -36,6 +36,9 @@ export const panelFailures = defineStrings({
       'The server’s answer never arrived, so either password may now be right. Try the new one first.',
     passwordNotStored:
       'The password was changed, but could not be saved on this phone. Edit the server and enter the new one.',
+    notApplied:
+      'The server accepted the change, but its list does not show it. Check before trying again.',
+    backupRunning: '%{name} is still being written. Wait until it finishes.',
   },
   es: {
     signInRefused:
@@ -73,5 +76,8 @@ export const panelFailures = defineStrings({
       'La respuesta del servidor no llegó, así que cualquiera de las dos contraseñas podría ser la correcta. Prueba primero la nueva.',
     passwordNotStored:
       'La contraseña se cambió, pero no se pudo guardar en este teléfono. Edita el servidor y escribe la nueva.',
+    notApplied:
+      'El servidor aceptó el cambio, pero su lista no lo muestra. Compruébalo antes de repetirlo.',
+    backupRunning: '%{name} aún se está escribiendo. Espera a que termine.',
   },
 });
