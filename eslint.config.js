@@ -65,6 +65,14 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXOpeningElement[name.name=/^(Switch|ActivityIndicator|ScrollView)$/] > JSXAttribute[name.name='aria-label']",
+          message: 'On a phone this component reads only accessibilityLabel.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         { name: 'Buffer', message: "Import it from 'buffer'." },

@@ -62,7 +62,7 @@ export function SwitchRow({
       </Pressable>
       <View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           disabled={disabled}
           onValueChange={toggle}

@@ -28,7 +28,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="detail" color="danger">
+        <Text role="alert" accessibilityLiveRegion="polite" variant="detail" color="danger">
           {error}
         </Text>
       ) : (

@@ -7,7 +7,8 @@ export function Loading() {
   return (
     <ActivityIndicator
       size="large"
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={usePalette().tones.accent.text}
       style={{ flexGrow: 1, padding: 40 }}
     />
