@@ -11,10 +11,12 @@ export interface AddAction {
   label: string;
   onPress: () => unknown;
   worksOffline?: boolean;
+  /** The icon alone, where something else shares the bottom of the screen. */
+  compact?: boolean;
 }
 
 /** A list's main action, floating over its lower corner. */
-export function AddButton({ label, onPress, worksOffline }: AddAction) {
+export function AddButton({ label, onPress, worksOffline, compact }: AddAction) {
   const styles = useStyles();
   const disabled = !useOnline() && !worksOffline;
   return (
@@ -26,12 +28,18 @@ export function AddButton({ label, onPress, worksOffline }: AddAction) {
     >
       <Gradient
         kind={disabled ? 'offline' : 'action'}
-        style={[styles.face, !disabled && styles.glow]}
+        style={[styles.face, compact && styles.square, !disabled && styles.glow]}
       >
-        <Icon name={disabled ? 'cloud-offline-outline' : 'add'} color="onFill" />
-        <Text variant="label" color="onFill" maxFontSizeMultiplier={1.4}>
-          {label}
-        </Text>
+        <Icon
+          name={disabled ? 'cloud-offline-outline' : 'add'}
+          size={compact ? 26 : 20}
+          color="onFill"
+        />
+        {!compact && (
+          <Text variant="label" color="onFill" maxFontSizeMultiplier={1.4}>
+            {label}
+          </Text>
+        )}
       </Gradient>
     </Touchable>
   );
@@ -47,5 +55,6 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: 18,
     borderRadius: radius.large,
   },
+  square: { width: 54, height: 54, paddingHorizontal: 0, justifyContent: 'center' },
   glow: { boxShadow: `0 6px 16px ${palette.glow}` },
 }));

@@ -30,6 +30,8 @@ export const connectionFailures = defineStrings({
     storageUnreadable:
       'The data saved on this phone could not be read, and was left untouched. If you went back to an older Hostkeel, update it.',
     unexpected: 'Something unexpected went wrong. Try again.',
+    phoneWriteFailed: '%{name} could not be stored on this phone. Free some space and try again.',
+    phoneReadFailed: '%{name} could not be read on this phone. Choose it again.',
   },
   es: {
     offline: 'No hay conexión. No se envió nada.',
@@ -63,5 +65,7 @@ export const connectionFailures = defineStrings({
     storageUnreadable:
       'No se pudieron leer los datos guardados en este teléfono y se dejaron intactos. Si volviste a una versión anterior de Hostkeel, actualízala.',
     unexpected: 'Ocurrió algo inesperado. Inténtalo de nuevo.',
+    phoneWriteFailed: 'No se pudo guardar %{name} en este teléfono. Libera espacio y reinténtalo.',
+    phoneReadFailed: 'No se pudo leer %{name} en este teléfono. Vuelve a elegirlo.',
   },
 });

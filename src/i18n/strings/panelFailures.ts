@@ -39,6 +39,10 @@ export const panelFailures = defineStrings({
     notApplied:
       'The server accepted the change, but its list does not show it. Check before trying again.',
     backupRunning: '%{name} is still being written. Wait until it finishes.',
+    cnameClash:
+      'A CNAME must be the only record of its name, and %{name} already has one of type %{type}.',
+    recordNotText:
+      'This record holds bytes that are not text, so it cannot be edited here without damage.',
   },
   es: {
     signInRefused:
@@ -79,5 +83,9 @@ export const panelFailures = defineStrings({
     notApplied:
       'El servidor aceptó el cambio, pero su lista no lo muestra. Compruébalo antes de repetirlo.',
     backupRunning: '%{name} aún se está escribiendo. Espera a que termine.',
+    cnameClash:
+      'Un CNAME debe ser el único registro de su nombre, y %{name} ya tiene uno de tipo %{type}.',
+    recordNotText:
+      'Este registro contiene bytes que no son texto, así que no se puede editar aquí sin dañarlo.',
   },
 });

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 
+import { useTransferGuard } from '@/components/files/useTransferGuard';
 import { useOnline } from '@/hooks/useOnline';
 import { answerCertificate } from '@/stores/certificateReview';
 import { present } from '@/stores/overlays';
@@ -21,6 +22,7 @@ export function OpenServer({ profileId, children }: { profileId: string; childre
   const needsSignIn = useSession((session) => session.prompt !== null);
   // Offline a password cannot be checked, and the cached figures are all there is to see.
   const asksNow = useOnline() && needsSignIn;
+  useTransferGuard();
 
   useLayoutEffect(() => {
     const profile = findProfile(profileId);
