@@ -1,3 +1,80 @@
 import { defineStrings } from '../defineStrings';
 
-export const security = defineStrings({ en: {}, es: {} });
+export const security = defineStrings({
+  en: {
+    new: 'Block an address',
+    block: 'Block',
+    blocked: 'Blocked %{name}',
+    blockedAsRows: 'Blocked %{name}, stored as %{count} rows',
+    search: 'Search %{count} entries',
+    scope: 'This blocks your websites only. Mail, FTP and the panel stay open.',
+    empty: {
+      title: 'Nobody is blocked',
+      message:
+        'Block an IP address or a range to keep it off your websites. Mail, FTP and the panel stay open.',
+    },
+    entry: 'IP address or range',
+    hint: 'Such as 203.0.113.9, 203.0.113.0/24 or 203.0.113.5-203.0.113.20. IPv6 works too.',
+    addresses: { one: '1 address', other: '%{count} addresses' },
+    countless: 'Over a trillion addresses',
+    fromTo: '%{first} to %{last}',
+    otherRule: 'Custom rule',
+    alreadyCovered: 'Already blocked by %{name}.',
+    wide: {
+      title: 'This is a very wide range',
+      message: 'It may shut out real visitors, search engines or you.',
+    },
+    unblock: 'Unblock',
+    unblockNamed: 'Unblock %{name}',
+    unblockTitle: 'Unblock %{name}?',
+    unblockMessage: 'It can reach your websites again, unless another entry covers it.',
+    unblocked: 'Unblocked %{name}',
+    problems: {
+      invalid: 'Enter one IP address, a block such as 203.0.113.0/24, or a range first-last.',
+      leadingZero: 'Leave out leading zeros: write 10, not 010.',
+      incomplete: 'Write all four numbers of each address, such as 203.0.113.9.',
+      prefix: 'After the slash, use 1 to 32 for IPv4 or 1 to 128 for IPv6.',
+      mixed: 'Both ends of a range must be IPv4, or both IPv6.',
+      backwards: 'The range ends before it starts. Put the lower address first.',
+      everyone: 'This would block every visitor. Choose a narrower range.',
+    },
+  },
+  es: {
+    new: 'Bloquear dirección',
+    block: 'Bloquear',
+    blocked: 'Se bloqueó %{name}',
+    blockedAsRows: 'Se bloqueó %{name}, guardado en %{count} filas',
+    search: 'Buscar en %{count} entradas',
+    scope: 'Solo bloquea tus sitios web. El correo, el FTP y el panel siguen abiertos.',
+    empty: {
+      title: 'No hay nadie bloqueado',
+      message:
+        'Bloquea una dirección IP o un rango para que no entre en tus sitios web. El correo, el FTP y el panel siguen abiertos.',
+    },
+    entry: 'Dirección IP o rango',
+    hint: 'Como 203.0.113.9, 203.0.113.0/24 o 203.0.113.5-203.0.113.20. También sirve IPv6.',
+    addresses: { one: '1 dirección', other: '%{count} direcciones' },
+    countless: 'Más de un billón de direcciones',
+    fromTo: 'De %{first} a %{last}',
+    otherRule: 'Regla personalizada',
+    alreadyCovered: 'Ya está bloqueada por %{name}.',
+    wide: {
+      title: 'Es un rango muy amplio',
+      message: 'Puede dejar fuera a visitantes reales, a buscadores o a ti.',
+    },
+    unblock: 'Desbloquear',
+    unblockNamed: 'Desbloquear %{name}',
+    unblockTitle: '¿Desbloquear %{name}?',
+    unblockMessage: 'Podrá volver a entrar en tus sitios web, salvo que otra entrada la incluya.',
+    unblocked: 'Se desbloqueó %{name}',
+    problems: {
+      invalid: 'Escribe una dirección IP, un bloque como 203.0.113.0/24 o un rango primera-última.',
+      leadingZero: 'Quita los ceros iniciales: escribe 10, no 010.',
+      incomplete: 'Escribe los cuatro números de cada dirección, como 203.0.113.9.',
+      prefix: 'Tras la barra, usa de 1 a 32 para IPv4 o de 1 a 128 para IPv6.',
+      mixed: 'Los dos extremos del rango deben ser IPv4, o los dos IPv6.',
+      backwards: 'El rango termina antes de empezar. Pon primero la dirección más baja.',
+      everyone: 'Esto bloquearía a todos los visitantes. Elige un rango más pequeño.',
+    },
+  },
+});
