@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { appendFileSync, readSync } from 'node:fs';
 import { open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
@@ -22,8 +21,7 @@ export async function fromLocalFile<T>(path: string, send: (source: ByteSource) 
     return await send({
       size: stats.size,
       async read() {
-        const buffer = Buffer.allocUnsafe(PIECE_BYTES);
-        const bytesRead = readSync(file.fd, buffer);
+        const { buffer, bytesRead } = await file.read({ buffer: Buffer.allocUnsafe(PIECE_BYTES) });
         return bytesRead > 0 ? buffer.subarray(0, bytesRead) : null;
       },
     });
@@ -37,7 +35,7 @@ export async function intoLocalFile(path: string, fill: (sink: ByteSink) => Prom
   const partial = join(dirname(path), `.${randomUUID()}.part`);
   const file = await open(partial, 'wx', 0o600).catch(explainLocal);
   try {
-    await fill({ write: async (chunk) => appendFileSync(file.fd, chunk) }).catch(explainLocal);
+    await fill({ write: (chunk) => file.appendFile(chunk) }).catch(explainLocal);
     await rename(partial, path).catch(explainLocal);
   } finally {
     await file.close();

@@ -86,7 +86,7 @@ describe('the panel route', () => {
     expect(disk()).toEqual({ page: 'new' });
   });
 
-  test('a save gets through when every rename loses its reply', async () => {
+  test('a save gets through when both renames of a swap lose their replies', async () => {
     const { store, disk } = await open({ page: 'old' });
     const opened = await openText(store, '/t/page');
     const held = sandbox.hold('Fileman::fileop');
