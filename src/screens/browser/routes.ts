@@ -1,8 +1,8 @@
 import type { ScreensOf } from '@/components/screen/routes';
+import type { BrowserTarget } from '@/domain/browser';
 
-export type BrowserRoutes = {
-  /** A public `url`, a page of the `panel` (its path after the session token), or a mailbox's `webmail`. */
-  Browser: { title: string } & ({ url: string } | { panel: string } | { webmail: string });
-};
+import { BrowserScreen } from './BrowserScreen';
 
-export const browserScreens: ScreensOf<BrowserRoutes> = {};
+export type BrowserRoutes = { Browser: { title: string } & BrowserTarget };
+
+export const browserScreens: ScreensOf<BrowserRoutes> = { Browser: BrowserScreen };
