@@ -1,11 +1,11 @@
-import { Failure, toFailure } from '@/domain/failure';
+import { Failure } from '@/domain/failure';
 import type { Feedback, FeedbackSettings } from '@/domain/feedback';
 
 const TIMEOUT_MS = 20_000;
 
 /** Resolves only once the message is stored. Every cause of failure is the same to the sender. */
 export async function sendFeedback({ url, key }: FeedbackSettings, feedback: Feedback) {
-  if (!url || !key) throw new Failure('unexpected');
+  if (!url || !key) throw new Failure('feedbackNotSent');
   try {
     // Loaded here to keep the SDK out of start-up.
     const { createClient } = await import('@supabase/supabase-js');
@@ -23,8 +23,8 @@ export async function sendFeedback({ url, key }: FeedbackSettings, feedback: Fee
       },
     });
     // A 200 alone could be a Wi-Fi sign-in page.
-    if (!data?.stored) throw new Failure('unexpected');
-  } catch (error) {
-    throw toFailure(error);
+    if (!data?.stored) throw new Failure('feedbackNotSent');
+  } catch {
+    throw new Failure('feedbackNotSent');
   }
 }

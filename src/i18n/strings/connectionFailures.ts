@@ -32,6 +32,7 @@ export const connectionFailures = defineStrings({
     unexpected: 'Something unexpected went wrong. Try again.',
     phoneWriteFailed: '%{name} could not be stored on this phone. Free some space and try again.',
     phoneReadFailed: '%{name} could not be read on this phone. Choose it again.',
+    feedbackNotSent: 'Could not send, try later',
   },
   es: {
     offline: 'No hay conexión. No se envió nada.',
@@ -67,5 +68,6 @@ export const connectionFailures = defineStrings({
     unexpected: 'Ocurrió algo inesperado. Inténtalo de nuevo.',
     phoneWriteFailed: 'No se pudo guardar %{name} en este teléfono. Libera espacio y reinténtalo.',
     phoneReadFailed: 'No se pudo leer %{name} en este teléfono. Vuelve a elegirlo.',
+    feedbackNotSent: 'No se pudo enviar, inténtalo más tarde',
   },
 });
