@@ -34,9 +34,11 @@ export function createPanelStore(folders: PanelFolders, randomBytes: RandomBytes
     if (!file || file.isDir) throw fileFailure(file ? 'notAFile' : 'notFound', path);
     const tooLarge = fileFailure('tokenDownloadLimit', path);
     if (file.size > MAX_WHOLE_READ_BYTES) throw tooLarge;
-    const bytes = await readFileBytes(panel, await locate(path)).catch((error) => {
-      throw failedWith(error, 'replyTooLarge') ? tooLarge : error;
-    });
+    const bytes = await readFileBytes(panel, await locate(path), MAX_WHOLE_READ_BYTES).catch(
+      (error) => {
+        throw failedWith(error, 'replyTooLarge') ? tooLarge : error;
+      },
+    );
     if (!file.isLink && bytes.length < file.size) throw fileFailure('transferIncomplete', path);
     return bytes;
   }

@@ -11,6 +11,8 @@ export interface PanelCall {
   fields: [name: string, value: string][];
   /** Sent in place of `fields`. */
   json?: object;
+  /** In place of the usual limit on a reply. */
+  maxReplyBytes?: number;
 }
 
 const onTheWire = (value: Scalar) => String(typeof value === 'boolean' ? Number(value) : value);

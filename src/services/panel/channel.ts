@@ -91,7 +91,8 @@ export function createChannel(options: ChannelOptions) {
     passFor,
     signsInByCookie: Boolean(twoFactorCode),
 
-    read: (pass: Pass, call: PanelCall) => send(pass, call, { repeatable: true }),
+    read: (pass: Pass, call: PanelCall) =>
+      send(pass, call, { repeatable: true, maxBytes: call.maxReplyBytes }),
 
     /** Sent once. Whatever leaves it open whether the server acted becomes `outcomeUnknown`. */
     async write(pass: Pass, call: PanelCall, extra: Partial<HttpsRequest> = {}): Promise<Envelope> {

@@ -39,8 +39,14 @@ export const listFiles = (panel: PanelClient, dir: string) =>
 export const describeFile = (panel: PanelClient, path: string) =>
   panel.read(uapi('Fileman::get_file_information', { path, show_hidden: true }), row);
 
+const ENVELOPE_BYTES = 64 * 1024;
+
 /** Read as Latin-1, each character of the reply is one byte of the file. */
-export async function readFileBytes(panel: PanelClient, path: string): Promise<Uint8Array> {
+export async function readFileBytes(
+  panel: PanelClient,
+  path: string,
+  maxBytes: number,
+): Promise<Uint8Array> {
   const call = uapi('Fileman::get_file_content', {
     dir: parentPath(path),
     file: baseName(path),
@@ -49,7 +55,9 @@ export async function readFileBytes(panel: PanelClient, path: string): Promise<U
     update_html_document_encoding: false,
   });
   const bytes = z.string().refine((content) => !/[\u0100-\uffff]/.test(content));
-  const { content } = await panel.read(call, z.object({ content: bytes }));
+  // JSON can spend six characters on a byte.
+  const maxReplyBytes = 6 * maxBytes + ENVELOPE_BYTES;
+  const { content } = await panel.read({ ...call, maxReplyBytes }, z.object({ content: bytes }));
   return Buffer.from(content, 'latin1');
 }
 

@@ -107,6 +107,11 @@ describe('the panel route', () => {
     expect(disk()).toEqual({ real: 'old' });
   });
 
+  test('a token reads a binary file that swells to six times its size in the reply', async () => {
+    const { store } = await open({ zeros: { megabytes: 6 } }, 'token');
+    expect((await contentOf(store, '/t/zeros')).equals(Buffer.alloc(6 * 1024 ** 2))).toBe(true);
+  });
+
   test('a token is told what it needs for a large file', async () => {
     const { store } = await open({ large: { megabytes: 21 } }, 'token');
     await expectFailure(contentOf(store, '/t/large'), 'tokenDownloadLimit');
