@@ -1,5 +1,15 @@
 import type { ScreensOf } from '@/components/screen/routes';
 
-export type EditorRoutes = { TextFile: { path: string }; ImageFile: { path: string } };
+import { ImageFileScreen } from './ImageFileScreen';
+import { TextFileScreen } from './TextFileScreen';
 
-export const editorScreens: ScreensOf<EditorRoutes> = {};
+export type EditorRoutes = {
+  /** `line` counts from 1. */
+  TextFile: { path: string; line?: number };
+  ImageFile: { path: string };
+};
+
+export const editorScreens: ScreensOf<EditorRoutes> = {
+  TextFile: TextFileScreen,
+  ImageFile: ImageFileScreen,
+};
