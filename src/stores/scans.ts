@@ -1,9 +1,9 @@
 import { failedWith } from '@/domain/failure';
 import type { RemoteFile } from '@/domain/file';
-import { isWithin, parentPath } from '@/domain/remotePath';
+import { HOME, isWithin, parentPath } from '@/domain/remotePath';
 import { scanTree, type FolderUsage, type TreeScan } from '@/services/files/scan';
 
-import { serverQuery } from './serverData';
+import { patchServerData, serverQuery } from './serverData';
 
 export interface Scan extends TreeScan {
   /** It was cancelled, and holds what it had found by then. */
@@ -12,17 +12,30 @@ export interface Scan extends TreeScan {
 
 type Amount = Pick<FolderUsage, 'bytes' | 'files' | 'folders'>;
 
+// A running scan has already counted what is deleted from its lists meanwhile.
+let sinceHomeScanBegan: ((scan: Scan) => Scan)[] = [];
+
 /** `begin` is called at the start of each scan, for its signal and its progress. */
 export const scanQuery = (folder: string, begin?: () => Parameters<typeof scanTree>[2]) =>
   serverQuery(['scan', folder], async ({ files }): Promise<Scan> => {
     const options = begin?.();
+    const corrections: typeof sinceHomeScanBegan = [];
+    if (folder === HOME) sinceHomeScanBegan = corrections;
+    const correct = (scan: Scan) => corrections.reduce((soFar, next) => next(soFar), scan);
     let latest: TreeScan | undefined;
-    const onProgress = (picture: TreeScan) => options?.onProgress?.((latest = picture));
-    return scanTree(await files.store(), folder, { ...options, onProgress }).catch((error) => {
-      if (latest && failedWith(error, 'cancelled')) return { ...latest, stopped: true };
+    const onProgress = (picture: TreeScan) => options?.onProgress?.(correct((latest = picture)));
+    const store = await files.store();
+    return scanTree(store, folder, { ...options, onProgress }).then(correct, (error) => {
+      if (latest && failedWith(error, 'cancelled')) return correct({ ...latest, stopped: true });
       throw error;
     });
   });
+
+/** Shows a delete in Free up space, whether its scan is finished or not. */
+export function correctHomeScan(correction: (scan: Scan) => Scan) {
+  sinceHomeScanBegan.push(correction);
+  patchServerData(scanQuery(HOME), correction);
+}
 
 /** Takes each loss off its folder, and off every folder above it. */
 function subtract(

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServerQuery } from '@/hooks/useServerQuery';
+import { queryClient } from '@/stores/queryClient';
 import { scanQuery, type Scan } from '@/stores/scans';
+import { optionsFor } from '@/stores/serverData';
 
 import { useCancellable } from './useCancellable';
 
@@ -22,6 +24,9 @@ export function useTreeScan(folder: string, { keptMs }: { keptMs: number }) {
     gcTime: keptMs,
     structuralSharing: false,
   });
+
+  // A scan that was left half-way is not kept for the next visit.
+  useEffect(() => () => void queryClient.cancelQueries(optionsFor(scanQuery(folder))), [folder]);
 
   return {
     data: isFetching ? (soFar ?? data) : data,

@@ -2,6 +2,41 @@ import { defineStrings } from '../defineStrings';
 
 export const space = defineStrings({
   en: {
+    title: 'Free up space',
+    home: 'Home',
+    rankBy: 'Show',
+    rankings: { largestFiles: 'Largest files', largestFolders: 'Folders', mostFiles: 'Most files' },
+    uses: {
+      websites: 'Websites %{size}',
+      backups: 'Backups %{size}',
+      mail: 'Mail %{size}',
+      clutter: 'Logs, trash %{size}',
+      other: 'Other %{size}',
+    },
+    scan: {
+      running: 'Scanning… %{files}',
+      done: '%{size} in %{files}',
+      stopped: 'Scan stopped at %{files}',
+      incomplete: 'Some folders could not be fully read',
+      stop: 'Stop scanning',
+      again: 'Scan again',
+    },
+    sortAgain: 'Larger ones found · sort again',
+    deleteChosen: {
+      one: 'Delete 1 file · frees %{size}',
+      other: 'Delete %{count} files · frees %{size}',
+    },
+    openInFiles: 'Open in Files',
+    mail: { title: 'Mail', detail: 'Clean up from each mailbox' },
+    underQuota: {
+      title: 'Back under quota: %{usage}',
+      message: 'The panel can take 15 minutes to show it.',
+    },
+    nothing: {
+      title: 'Nothing to clear here',
+      stored: 'This account holds no files yet.',
+      listed: 'Try another list, or scan again.',
+    },
     stop: 'Stop',
     items: { one: '1 item', other: '%{count} items' },
     files: { one: '1 file', other: '%{count} files' },
@@ -59,6 +94,45 @@ export const space = defineStrings({
     },
   },
   es: {
+    title: 'Liberar espacio',
+    home: 'Inicio',
+    rankBy: 'Mostrar',
+    rankings: {
+      largestFiles: 'Más grandes',
+      largestFolders: 'Carpetas',
+      mostFiles: 'Más archivos',
+    },
+    uses: {
+      websites: 'Sitios %{size}',
+      backups: 'Copias %{size}',
+      mail: 'Correo %{size}',
+      clutter: 'Logs, etc. %{size}',
+      other: 'Otros %{size}',
+    },
+    scan: {
+      running: 'Analizando… %{files}',
+      done: '%{size} en %{files}',
+      stopped: 'Detenido en %{files}',
+      incomplete: 'Algunas carpetas no se leyeron enteras',
+      stop: 'Detener el análisis',
+      again: 'Analizar de nuevo',
+    },
+    sortAgain: 'Hay otros mayores · reordenar',
+    deleteChosen: {
+      one: 'Eliminar 1 archivo · libera %{size}',
+      other: 'Eliminar %{count} archivos · libera %{size}',
+    },
+    openInFiles: 'Abrir en Archivos',
+    mail: { title: 'Correo', detail: 'Limpia desde cada buzón' },
+    underQuota: {
+      title: 'De nuevo dentro de la cuota: %{usage}',
+      message: 'El panel puede tardar 15 minutos en mostrarlo.',
+    },
+    nothing: {
+      title: 'Nada que limpiar aquí',
+      stored: 'Esta cuenta aún no tiene archivos.',
+      listed: 'Prueba otra lista o analiza de nuevo.',
+    },
     stop: 'Detener',
     items: { one: '1 elemento', other: '%{count} elementos' },
     files: { one: '1 archivo', other: '%{count} archivos' },

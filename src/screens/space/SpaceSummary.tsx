@@ -1,0 +1,74 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { bytesByUse, SPACE_USES, type SpaceUse } from '@/domain/spaceUse';
+import { useServerQuery } from '@/hooks/useServerQuery';
+import { t } from '@/i18n';
+import { formatBytes } from '@/i18n/format';
+import { domainsQuery } from '@/stores/accountQueries';
+import type { Scan } from '@/stores/scans';
+import { themedStyles, usePalette, type Tone } from '@/theme';
+
+const TONES: Record<SpaceUse, Tone> = {
+  websites: 'accent',
+  backups: 'warning',
+  mail: 'info',
+  clutter: 'success',
+  other: 'neutral',
+};
+
+function stageOf({ stopped, incomplete }: Scan) {
+  if (stopped) return 'stopped';
+  return incomplete ? 'incomplete' : 'done';
+}
+
+/** What fills the account. Every line is always there, so nothing below moves as the scan runs. */
+export function SpaceSummary({ scan, running }: { scan: Scan; running: boolean }) {
+  const styles = useStyles();
+  const { tones } = usePalette();
+  const bytes = bytesByUse(scan, useServerQuery(domainsQuery).data);
+  const colorOf = (use: SpaceUse) => ({ backgroundColor: tones[TONES[use]].hue });
+  const stage = running ? 'running' : stageOf(scan);
+  const isPartial = stage === 'stopped' || stage === 'incomplete';
+
+  return (
+    <Card>
+      <View aria-hidden style={[styles.bar, scan.bytes === 0 && styles.track]}>
+        {SPACE_USES.filter((use) => bytes[use] > 0).map((use) => (
+          <View key={use} style={[styles.part, colorOf(use), { flexGrow: bytes[use] }]} />
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {SPACE_USES.map((use) => (
+          <View key={use} accessible style={[styles.line, styles.entry]}>
+            <View style={[styles.dot, colorOf(use)]} />
+            <Text variant="detail" numberOfLines={1}>
+              {t(`space.uses.${use}`, { size: formatBytes(bytes[use]) })}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View style={[styles.line, styles.stage]}>
+        {running && <ActivityIndicator aria-hidden color={tones.accent.text} />}
+        <Text variant="detail" color={isPartial ? 'warning' : 'muted'} numberOfLines={1}>
+          {t(`space.scan.${stage}`, {
+            files: t('space.files', { count: scan.files }),
+            size: formatBytes(scan.bytes),
+          })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: { height: 14, flexDirection: 'row', gap: 2, borderRadius: 7, overflow: 'hidden' },
+  track: { backgroundColor: palette.divider },
+  part: { minWidth: 3 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  entry: { width: '50%' },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  stage: { minHeight: 32, paddingTop: 10, borderTopWidth: 1, borderTopColor: palette.hairline },
+}));
