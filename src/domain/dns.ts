@@ -59,7 +59,8 @@ export function findAgain(zone: Zone, record: DnsRecord): DnsRecord | undefined 
 export function successorOf(record: DnsRecord, before: Zone, now: Zone): DnsRecord | undefined {
   const known = new Set(before.records.map(contentKey));
   const added = now.records.filter(
-    (each) => each.name === record.name && each.type === record.type && !known.has(contentKey(each)),
+    (each) =>
+      each.name === record.name && each.type === record.type && !known.has(contentKey(each)),
   );
   return added.length === 1 ? added[0] : undefined;
 }

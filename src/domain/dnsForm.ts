@@ -55,7 +55,10 @@ export const recordName = (zone: string) =>
       return isUnder(name, zone) || typed.endsWith('.') ? name : `${name}.${zone}`;
     })
     .refine((name) => isHostName(name.replace(/^\*\./, '')), says('dns.errors.name'))
-    .refine((name) => isUnder(name, zone), says('dns.errors.outside', { zone: readableName(zone) }));
+    .refine(
+      (name) => isUnder(name, zone),
+      says('dns.errors.outside', { zone: readableName(zone) }),
+    );
 
 /** Providers print a mail server as "10 mail.example.com". */
 export function splitMailServer(typed: string) {

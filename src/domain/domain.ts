@@ -25,6 +25,8 @@ export function readableName(name: string): string {
   }
 }
 
+export const domainOption = (name: string) => ({ value: name, label: readableName(name) });
+
 /** True for the domain itself too. */
 export const isUnder = (name: string, domain: string) => `.${name}`.endsWith(`.${domain}`);
 

@@ -43,6 +43,8 @@ export const domainForm = (kind: ExtraKind, taken: readonly string[]) =>
     })
     .refine(({ name, parent }) => isValidDomain(wholeName(kind, name, parent)), {
       path: ['name'],
+      // A bad name leaves the suggested folder blank, and that must not hide the cause.
+      when: () => true,
       ...says(kind === 'sub' ? 'domains.form.labelInvalid' : 'rules.domain'),
     })
     .transform((typed): NewDomain => {

@@ -1,12 +1,13 @@
 import { readableName } from './domain';
 
+export const REDIRECT_TYPES = { 301: 'permanent', 302: 'temporary' } as const;
 export const WWW_OPTIONS = ['both', 'without', 'only'] as const;
 
 export interface NewRedirect {
   domain: string;
   path: string;
   target: string;
-  type: 301 | 302;
+  type: keyof typeof REDIRECT_TYPES;
   /** Also takes all that starts with `path`, and adds the rest to the target. */
   wildcard: boolean;
   www: (typeof WWW_OPTIONS)[number];

@@ -80,7 +80,8 @@ export default defineModule({
     'Park::park': call({
       feature: 'parkeddomains',
       required: ['domain'],
-      run: (account, { domain }) => add(account, { name: domain, kind: 'parked', dir: 'public_html' }),
+      run: (account, { domain }) =>
+        add(account, { name: domain, kind: 'parked', dir: 'public_html' }),
     }),
 
     'Park::unpark': call({

@@ -1,3 +1,140 @@
 import { defineStrings } from '../defineStrings';
 
-export const dns = defineStrings({ en: {}, es: {} });
+export const dns = defineStrings({
+  en: {
+    new: 'New record',
+    edit: 'Edit record',
+    add: 'Add record',
+    search: 'Search %{count} records',
+    ofType: '%{type} record',
+    record: '%{type} record %{name}',
+    type: 'Type',
+    name: 'Name',
+    value: 'Value',
+    priority: 'Priority',
+    priorityHint: 'The lowest number is tried first.',
+    ttl: 'TTL',
+    seconds: 'seconds',
+    ttlHint: 'How long others may remember this record.',
+    valueHints: {
+      A: 'The IPv4 address that the name leads to.',
+      MX: 'The name of the server that receives the mail.',
+      CNAME: 'The other name that this one stands for.',
+      TXT: 'Paste it as you got it, with or without quotes.',
+    },
+    empty: {
+      title: 'No records yet',
+      message: 'DNS records tell the internet where a domain’s site and mail are.',
+    },
+    deleteMessage: 'Whatever relies on it will stop working.',
+    elsewhere: {
+      title: 'Changes here may have no effect',
+      servers: 'This domain’s DNS is answered by %{servers}.',
+      unknown: 'This domain does not use this server for its DNS.',
+    },
+    changed: {
+      title: 'This record changed meanwhile',
+      message: 'The server now has this. Replace it with yours?',
+      confirm: 'Replace',
+    },
+    gone: {
+      title: 'This record is no longer there',
+      message: 'It was changed or deleted on the server meanwhile. Add yours as a new record?',
+      confirm: 'Add as new',
+    },
+    routing: {
+      confirm: 'Change routing',
+      keep: 'Leave it',
+      changed: 'Mail routing changed',
+      remote: {
+        title: 'Send mail to the new server?',
+        message:
+          'This server still keeps mail for %{name}, so messages from your site would miss the new one. Leave it if the new server only filters mail and passes it back.',
+      },
+      local: {
+        title: 'Receive mail on this server?',
+        message: 'Mail for %{name} now comes here, but this server is set to turn it away.',
+      },
+    },
+    errors: {
+      name: 'Enter @ for the domain itself, or a name such as www.',
+      outside: 'With a final dot, the name must end in %{zone}.',
+      ipv4: 'Enter an IPv4 address such as 192.0.2.1.',
+      host: 'Enter a host name such as mail.example.com.',
+      notAddress: 'This needs a host name. An IP address goes in an A record.',
+      itself: 'A CNAME cannot point at its own name.',
+      priorityInValue: 'Put the number in Priority, and only the server’s name here.',
+      quotes: 'The quotes do not pair up. Put all of the text in quotes, or none of it.',
+      wholeRecord: 'This is a whole record. Paste only what follows TXT.',
+      ttl: 'Enter a whole number of seconds, at least 60.',
+    },
+  },
+  es: {
+    new: 'Nuevo registro',
+    edit: 'Editar registro',
+    add: 'Añadir registro',
+    search: 'Buscar en %{count} registros',
+    ofType: 'Registro %{type}',
+    record: 'el registro %{type} %{name}',
+    type: 'Tipo',
+    name: 'Nombre',
+    value: 'Valor',
+    priority: 'Prioridad',
+    priorityHint: 'Primero se prueba el número más bajo.',
+    ttl: 'TTL',
+    seconds: 'segundos',
+    ttlHint: 'Cuánto tiempo pueden recordar otros este registro.',
+    valueHints: {
+      A: 'La dirección IPv4 a la que lleva el nombre.',
+      MX: 'El nombre del servidor que recibe el correo.',
+      CNAME: 'El otro nombre al que equivale este.',
+      TXT: 'Pégalo tal como lo recibiste, con o sin comillas.',
+    },
+    empty: {
+      title: 'Aún no hay registros',
+      message: 'Los registros DNS indican a internet dónde están el sitio y el correo del dominio.',
+    },
+    deleteMessage: 'Lo que dependa de él dejará de funcionar.',
+    elsewhere: {
+      title: 'Los cambios podrían no tener efecto',
+      servers: 'El DNS de este dominio está en %{servers}.',
+      unknown: 'Este dominio no usa este servidor para su DNS.',
+    },
+    changed: {
+      title: 'Este registro cambió mientras tanto',
+      message: 'Ahora el servidor tiene esto. ¿Reemplazarlo por el tuyo?',
+      confirm: 'Reemplazar',
+    },
+    gone: {
+      title: 'Este registro ya no existe',
+      message: 'Se cambió o eliminó en el servidor. ¿Añadir el tuyo como registro nuevo?',
+      confirm: 'Añadir como nuevo',
+    },
+    routing: {
+      confirm: 'Cambiar ruta',
+      keep: 'Dejarlo así',
+      changed: 'Ruta del correo cambiada',
+      remote: {
+        title: '¿Enviar el correo al nuevo servidor?',
+        message:
+          'Este servidor aún se queda el correo de %{name}, así que los mensajes de tu sitio no llegarían al nuevo. Déjalo así si el nuevo solo filtra el correo y lo devuelve.',
+      },
+      local: {
+        title: '¿Recibir el correo en este servidor?',
+        message: 'El correo de %{name} ahora llega aquí, pero este servidor lo rechaza.',
+      },
+    },
+    errors: {
+      name: 'Escribe @ para el propio dominio o un nombre como www.',
+      outside: 'Con punto final, el nombre debe terminar en %{zone}.',
+      ipv4: 'Escribe una dirección IPv4 como 192.0.2.1.',
+      host: 'Escribe un nombre de host como mail.example.com.',
+      notAddress: 'Aquí va un nombre de host. Una dirección IP va en un registro A.',
+      itself: 'Un CNAME no puede apuntar a su propio nombre.',
+      priorityInValue: 'Pon el número en Prioridad y aquí solo el nombre del servidor.',
+      quotes: 'Las comillas no están emparejadas. Pon todo el texto entre comillas, o nada.',
+      wholeRecord: 'Esto es un registro entero. Pega solo lo que sigue a TXT.',
+      ttl: 'Escribe un número entero de segundos, 60 como mínimo.',
+    },
+  },
+});

@@ -28,7 +28,9 @@ type Plan = (zone: Zone) => { edit: Params; records: DnsRecord[] };
 async function editZone(panel: PanelClient, zone: Zone, plan: Plan, attempt = 1): Promise<Zone> {
   const { edit, records } = plan(zone);
   try {
-    await panel.write(uapi('DNS::mass_edit_zone', { zone: zone.name, serial: zone.serial, ...edit }));
+    await panel.write(
+      uapi('DNS::mass_edit_zone', { zone: zone.name, serial: zone.serial, ...edit }),
+    );
     return { ...zone, records };
   } catch (error) {
     if (!failedWith(error, 'refused') || attempt === MOST_ATTEMPTS) throw error;
@@ -41,7 +43,8 @@ async function editZone(panel: PanelClient, zone: Zone, plan: Plan, attempt = 1)
 
 function locate(zone: Zone, record: DnsRecord): DnsRecord {
   const found = findAgain(zone, record);
-  if (!found) throw new Failure('changedMeanwhile', { values: { name: readableName(record.name) } });
+  if (!found)
+    throw new Failure('changedMeanwhile', { values: { name: readableName(record.name) } });
   return found;
 }
 

@@ -64,11 +64,13 @@ export const addRedirect = (panel: PanelClient, redirect: NewRedirect) =>
 /** Gives the redirects that are left, since the reply does not say whether a rule matched. */
 export async function deleteRedirect(panel: PanelClient, redirect: Redirect): Promise<Redirect[]> {
   const { domain, path, folder, target } = redirect;
-  await panel.write(uapi('Mime::delete_redirect', { domain, src: path, docroot: folder || undefined }));
+  await panel.write(
+    uapi('Mime::delete_redirect', { domain, src: path, docroot: folder || undefined }),
+  );
   const left = await listRedirects(panel).catch(() => {
     throw new Failure('outcomeUnknown');
   });
   if (left.some((each) => sourceKey(each) === sourceKey(redirect) && each.target === target))
-    throw new Failure('refused');
+    throw new Failure('notApplied');
   return left;
 }

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Select } from '@/components/form/Select';
+import { AwaitData } from '@/components/screen/AwaitData';
+import type { ScreenProps } from '@/components/screen/routes';
+import { Screen } from '@/components/screen/Screen';
+import { domainOption, zoneNames } from '@/domain/domain';
+import { useServerQuery } from '@/hooks/useServerQuery';
+import { t } from '@/i18n';
+import { domainsQuery } from '@/stores/accountQueries';
+import { GUTTER } from '@/theme';
+
+import { RecordList } from './RecordList';
+
+export function DnsScreen({ route, navigation }: ScreenProps<'Dns'>) {
+  const title = t('dashboard.sections.Dns');
+  return (
+    <AwaitData title={title} query={useServerQuery(domainsQuery)}>
+      {(domains) => {
+        const zones = zoneNames(domains);
+        const zone = route.params?.zone ?? zones[0] ?? '';
+        return (
+          <Screen title={title}>
+            <View style={styles.picker}>
+              <Select
+                label={t('common.domain')}
+                options={zones.map(domainOption)}
+                value={zone}
+                onChange={(chosen) => navigation.setParams({ zone: chosen })}
+              />
+            </View>
+            <RecordList key={zone} zoneName={zone} />
+          </Screen>
+        );
+      }}
+    </AwaitData>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { paddingHorizontal: GUTTER, paddingBottom: 8 } });
