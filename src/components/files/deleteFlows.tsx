@@ -34,8 +34,14 @@ function someNames(files: RemoteFile[]) {
   return (count > 0 ? [...names, t('space.delete.more', { count })] : names).join('\n');
 }
 
-/** Asks, deletes files, links and empty folders, and says how it went. Gives the paths now gone. */
-export async function confirmDeleteFiles(files: RemoteFile[]): Promise<string[]> {
+/**
+ * Asks, deletes files, links and empty folders, and says how it went. Gives the paths now gone.
+ * `check` runs once the owner has agreed, and stops the delete by failing.
+ */
+export async function confirmDeleteFiles(
+  files: RemoteFile[],
+  { check }: { check?: () => Promise<unknown> } = {},
+): Promise<string[]> {
   const only = files.length === 1 ? files[0] : undefined;
   const name = only?.name ?? t('space.items', { count: files.length });
   const done: { report?: Awaited<ReturnType<typeof deleteOnServer>> } = {};
@@ -48,7 +54,10 @@ export async function confirmDeleteFiles(files: RemoteFile[]): Promise<string[]>
       </Text>
     ),
     confirmLabel: t('common.delete'),
-    action: async () => (done.report = await deleteOnServer(files)),
+    action: async () => {
+      await check?.();
+      done.report = await deleteOnServer(files);
+    },
   });
   const { report } = done;
   if (!report) return [];
