@@ -61,7 +61,7 @@ export function openConnection(options: ConnectionOptions): Connection {
 
   const gate = createTrustGate(network.sockets, trust);
   const https = createHttps({ endpoint, network, gate, records: trust, timeoutMs });
-  const { panel, withPassword, writeWith } = createPanelClient({
+  const { panel, hasSignedIn, withPassword, writeWith } = createPanelClient({
     https: { request: (request) => (closed ? Promise.reject(closed) : https.request(request)) },
     endpoint,
     username,
@@ -76,6 +76,7 @@ export function openConnection(options: ConnectionOptions): Connection {
     sockets: network.sockets,
     gate,
     panel,
+    panelSignedIn: hasSignedIn,
     randomBytes: options.randomBytes ?? randomBytes,
     serverName: () => options.serverName?.() ?? null,
     onRoute: (route) => options.onFileRoute?.(route),

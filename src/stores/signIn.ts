@@ -7,7 +7,7 @@ import { openConnection, type Connection } from '@/services/connection';
 import { accountQuery } from './accountQueries';
 import { useKnownAccounts } from './knownAccounts';
 import { closeOverlays } from './overlays';
-import { changeProfile, keepSecrets } from './profiles';
+import { changeProfile, findProfile, keepSecrets } from './profiles';
 import { queryClient } from './queryClient';
 import { optionsFor } from './serverData';
 import { noSession, useSession } from './session';
@@ -19,7 +19,8 @@ const isCurrent = (connection: Connection) => useSession.getState().connection =
 
 function connect(profile: Profile, secrets: Secrets, twoFactorCode?: string): Connection {
   const connection = openConnection({
-    address: profile,
+    // The route for files may have changed since the prompt opened.
+    address: findProfile(profile.id) ?? profile,
     secrets,
     twoFactorCode,
     network,

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { CertificateQuestion, TrustRecords } from '@/domain/certificate';
+import { failedWith } from '@/domain/failure';
 import type { Profile, Secrets } from '@/domain/profile';
 import { t } from '@/i18n';
 import { network } from '@/platform/network';
@@ -53,6 +54,7 @@ function ConnectionTestSheet({
   }
 
   const panelWorks = panel === 'passed';
+  const ftpIsBarred = panelWorks && failedWith(ftp, 'signInRefused');
   const anyFailed = [panel, ftp].some((result) => typeof result === 'object');
   return (
     <Sheet
@@ -66,7 +68,10 @@ function ConnectionTestSheet({
               <Button variant="tinted" label={t('common.discard.keep')} onPress={answer} />
             )}
             {(panelWorks || ftp === 'passed') && (
-              <Button label={t('common.done')} onPress={() => answer(profile)} />
+              <Button
+                label={t('common.done')}
+                onPress={() => answer(ftpIsBarred ? { ...profile, fileRoute: 'panel' } : profile)}
+              />
             )}
           </ButtonRow>
         )

@@ -20,6 +20,7 @@ export interface FilesOptions {
   sockets: Sockets;
   gate: TrustGate;
   panel: PanelClient;
+  panelSignedIn(): boolean;
   randomBytes: RandomBytes;
   /** The server's own name, if the panel has given it already. */
   serverName(): string | null;
@@ -64,14 +65,25 @@ const FTP_MAY_RETURN: FailureKind[] = [
 ];
 
 /** A token profile's FTP password is its own secret: its refusal must not read as the token's. */
-function ftpPassword({ address, credential }: FilesOptions): Pick<Credential, 'use'> {
+function ftpPassword(options: FilesOptions): Pick<Credential, 'use'> {
+  const { address, credential } = options;
+
+  // A host can bar the account from FTP alone. Every new sign-in would then be refused in turn.
+  function avoidIfBarred(error: unknown): never {
+    const isShared = address.authMode === 'password' && failedWith(error, 'signInRefused');
+    if (isShared && options.panelSignedIn()) options.onRoute('panel');
+    throw error;
+  }
+
   return {
     async use(attempt) {
       if (!credential) throw new Failure('ftpNoPassword');
-      return credential.use(attempt).catch((error) => {
-        const isOwn = address.authMode === 'token' && failedWith(error, 'signInRefused');
-        throw isOwn ? new Failure('ftpPasswordRefused') : error;
-      });
+      return credential
+        .use((password) => attempt(password).catch(avoidIfBarred))
+        .catch((error) => {
+          const isOwn = address.authMode === 'token' && failedWith(error, 'signInRefused');
+          throw isOwn ? new Failure('ftpPasswordRefused') : error;
+        });
     },
   };
 }

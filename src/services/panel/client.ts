@@ -130,6 +130,7 @@ export function createPanelClient(options: ChannelOptions & { credential: Creden
 
   return {
     panel,
+    hasSignedIn: () => accepted,
 
     async withPassword<T>(use: (password: string) => T | Promise<T>): Promise<T> {
       requirePassword();

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { setPermissions } from '@/services/files/changes';
 import { deleteFiles } from '@/services/files/deletion';
 import { openText, saveText } from '@/services/files/text';
+import { verifyLogin } from '@/services/panel/account';
 import { memoryTrust } from '@dev/memoryTrust';
 import { type Tree, writeTree } from '@dev/sandbox/disk';
 import { contentOf, expectFailure, namesIn, onDisk } from '@test/support/files';
@@ -32,6 +33,16 @@ describeWith('proftpd')('choosing a route', () => {
     const { files, remembered } = await open({ address: { ftpHost: '127.0.0.9' } });
     await expectFailure(files.switchRoute('ftp'), 'portClosed');
     expect([files.route(), remembered()]).toEqual(['panel', ['panel']]);
+  });
+
+  test('when FTP refuses a password that the panel took, the next sign-in leaves FTP alone', async () => {
+    const [onFileRoute, onStopped] = [jest.fn(), jest.fn()];
+    const address = { authMode: 'password', fileRoute: 'ftp' } as const;
+    const { panel, files } = connect('club', { address, onFileRoute, onStopped });
+    await verifyLogin(panel);
+    await expectFailure(files.checkFtp(), 'signInRefused');
+    expect(onStopped).toHaveBeenCalledTimes(1);
+    expect(onFileRoute.mock.calls).toEqual([['panel']]);
   });
 
   test.each([
