@@ -1,4 +1,4 @@
-import type { RemoteFile } from './file';
+import { MAX_IMAGE_BYTES, type RemoteFile } from './file';
 
 const EXTENSIONS = {
   image: 'jpg jpeg png gif webp avif bmp ico heic',
@@ -26,4 +26,19 @@ export function fileKind({ name, isDir, isLink }: NamedFile): FileKind {
   if (isDir) return 'folder';
   if (isLink) return 'link';
   return KINDS.get(name.slice(name.lastIndexOf('.')).toLowerCase()) ?? 'text';
+}
+
+const TEXT_KINDS: FileKind[] = ['text', 'code', 'settings', 'database'];
+
+/** Null where only a download will do. The text viewer has its own answer for a large file. */
+export function viewerFor({ name, size }: RemoteFile): 'text' | 'image' | null {
+  const kind = fileKind({ name });
+  if (kind === 'image') return size <= MAX_IMAGE_BYTES ? 'image' : null;
+  return TEXT_KINDS.includes(kind) ? 'text' : null;
+}
+
+/** "site.tar.gz" is "site" and ".tar.gz". A dotfile's leading dot starts no extension. */
+export function splitExtension({ name, isDir }: NamedFile): [stem: string, extension: string] {
+  const extension = isDir ? '' : (/(\.tar)?\.[^.]+$/i.exec(name.slice(1))?.[0] ?? '');
+  return [name.slice(0, name.length - extension.length), extension];
 }

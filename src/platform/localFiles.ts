@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { Failure, type FailureKind } from '@/domain/failure';
+
 import { PIECE_BYTES, type LocalFiles } from './localFiles.types';
 
 // Files can hold passwords, so they stay in the cache folder, which is private and never backed up.
@@ -16,17 +18,29 @@ function discard(entry: File | Directory) {
   }
 }
 
+/** Makes a fault of the phone's own storage say so, rather than read as the server's. */
+const failingAs =
+  (kind: FailureKind, name: string) =>
+  <T>(step: () => T): T => {
+    try {
+      return step();
+    } catch {
+      throw new Failure(kind, { values: { name } });
+    }
+  };
+
 export const localFiles: LocalFiles = {
   picked({ name, uri }) {
     const file = new File(uri);
     const { size } = file;
+    const reading = failingAs('phoneReadFailed', name);
     return {
       name,
       size,
       async stream(send) {
-        const handle = file.open(FileMode.ReadOnly);
+        const handle = reading(() => file.open(FileMode.ReadOnly));
         async function read() {
-          const piece = handle.readBytes(PIECE_BYTES);
+          const piece = reading(() => handle.readBytes(PIECE_BYTES));
           return piece.length > 0 ? piece : null;
         }
         await send({ size, read }).finally(() => handle.close());
@@ -38,12 +52,17 @@ export const localFiles: LocalFiles = {
   async receive(name, fill) {
     // A folder each, so that two files can have the same name.
     const folder = new Directory(Paths.cache, DOWNLOADS, randomUUID());
+    const file = new File(folder, name);
+    const writing = failingAs('phoneWriteFailed', name);
     try {
-      folder.create({ intermediates: true });
-      const file = new File(folder, name);
-      file.create();
-      const handle = file.open(FileMode.WriteOnly);
-      const write = async (piece: Uint8Array) => handle.writeBytes(piece);
+      const handle = writing(() => {
+        folder.create({ intermediates: true });
+        file.create();
+        return file.open(FileMode.WriteOnly);
+      });
+      // Expo tells byte arrays apart by their class name, and does not know Buffer.
+      const write = async (piece: Uint8Array) =>
+        writing(() => handle.writeBytes(new Uint8Array(piece)));
       await fill({ write }).finally(() => handle.close());
       return { share: () => shareAsync(file.uri), discard: () => discard(folder) };
     } catch (error) {

@@ -1,7 +1,9 @@
+import type { RemoteFile } from '@/domain/file';
+import { parentPath } from '@/domain/remotePath';
 import type { FileStore } from '@/services/files/fileStore';
 
 import { accountQuery } from './accountQueries';
-import { onServer, refreshServerData, serverQuery } from './serverData';
+import { onServer, patchServerData, refreshServerData, serverQuery } from './serverData';
 
 export const allFolders = { key: ['folder'] };
 
@@ -17,3 +19,10 @@ export const refreshFiles = () => void refreshServerData([allFolders, accountQue
 /** Listings and disk figures are read again even on failure, since the change may have happened. */
 export const changeFiles = <T>(change: (store: FileStore) => Promise<T>) =>
   onFiles(change).finally(refreshFiles);
+
+/** Shows a new or changed entry at once, in place of the one that was at `oldPath`. */
+export const showInListing = (file: RemoteFile, oldPath = file.path) =>
+  patchServerData(folderQuery(parentPath(file.path)), (listing) => ({
+    ...listing,
+    files: [...listing.files.filter(({ path }) => path !== oldPath && path !== file.path), file],
+  }));

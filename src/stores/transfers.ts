@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { Failure, failedWith, toFailure } from '@/domain/failure';
-import type { RemoteFile, TransferOptions } from '@/domain/file';
+import { Failure, toFailure } from '@/domain/failure';
+import { fileFailure, type RemoteFile, type TransferOptions } from '@/domain/file';
 import { joinPath } from '@/domain/remotePath';
 import { t } from '@/i18n';
 import { localFiles } from '@/platform/localFiles';
@@ -12,8 +12,7 @@ import { download } from '@/services/files/download';
 import type { Overwriting } from '@/services/files/lookups';
 import { upload } from '@/services/files/upload';
 
-import { folderQuery, onFiles, refreshFiles } from './fileQueries';
-import { refreshServerData } from './serverData';
+import { onFiles, refreshFiles, showInListing } from './fileQueries';
 import { useSession } from './session';
 import { toast } from './toasts';
 
@@ -116,6 +115,18 @@ export const startDownload = (file: RemoteFile) =>
       ),
   });
 
+const uploading = new Set<string>();
+
+async function send(file: PickedFile, path: string, options: TransferOptions & Overwriting) {
+  // Two uploads of one name would each find it free, and the second would replace the first.
+  if (uploading.has(path)) throw fileFailure('alreadyExists', path);
+  uploading.add(path);
+  await onFiles((store) =>
+    file.stream((source) => upload(store, path, source, options).then(showInListing)),
+  ).finally(() => uploading.delete(path));
+  file.discard();
+}
+
 export const startUpload = (file: PickedFile, folder: string, { overwrite }: Overwriting = {}) =>
   enqueue({
     direction: 'upload',
@@ -123,13 +134,7 @@ export const startUpload = (file: PickedFile, folder: string, { overwrite }: Ove
     totalBytes: file.size,
     copy: file,
     overwrite,
-    async move(options) {
-      await onFiles((store) =>
-        file.stream((source) => upload(store, joinPath(folder, file.name), source, options)),
-      );
-      file.discard();
-      refreshServerData([folderQuery(folder)]);
-    },
+    move: async (options) => void (await send(file, joinPath(folder, file.name), options)),
   });
 
 export function retryTransfer(transfer: Transfer, options?: Overwriting) {
@@ -137,8 +142,6 @@ export function retryTransfer(transfer: Transfer, options?: Overwriting) {
   keep(all().filter(({ id }) => id !== transfer.id));
   enqueue({ ...transfer, ...options });
 }
-
-export const needsConsent = ({ failure }: Transfer) => failedWith(failure, 'alreadyExists');
 
 /** Cancels those that are under way, and removes their copies from the phone. */
 export function removeTransfers(isMeant: (transfer: Transfer) => boolean) {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
+import { failedWith } from '@/domain/failure';
 import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
@@ -8,7 +9,6 @@ import { formatBytes, formatUsage } from '@/i18n/format';
 import { present } from '@/stores/overlays';
 import {
   isActive,
-  needsConsent,
   removeTransfers,
   retryTransfer,
   useTransfers,
@@ -17,13 +17,11 @@ import {
 
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
-import { List } from '../List';
 import { Meter } from '../Meter';
-import { Sheet } from '../overlay/Sheet';
 import { Row } from '../Row';
 import { confirmReplace } from './confirmReplace';
+import { ListSheet } from './ListSheet';
 
-const MOST_IN_SHORT_SHEET = 5;
 const TONES = { waiting: 'neutral', running: 'accent', done: 'success', failed: 'danger' } as const;
 
 export const showTransfers = () => present((close) => <TransfersSheet onClose={close} />);
@@ -31,17 +29,18 @@ export const showTransfers = () => present((close) => <TransfersSheet onClose={c
 function TransfersSheet({ onClose }: { onClose: () => void }) {
   const transfers = useTransfers((state) => state.transfers);
   const isBusy = transfers.some(isActive);
-  const isLong = transfers.length > MOST_IN_SHORT_SHEET;
   const hasDownloads = transfers.some(({ direction }) => direction === 'download');
   useEffect(() => {
     if (transfers.length === 0) onClose();
   }, [transfers, onClose]);
 
   return (
-    <Sheet
+    <ListSheet
       title={t('transfers.title')}
       subtitle={hasDownloads ? t('transfers.keptUntil') : undefined}
-      tall={isLong}
+      items={transfers}
+      keyOf={({ id }) => String(id)}
+      renderRow={(transfer) => <TransferRow transfer={transfer} />}
       onClose={onClose}
       footer={
         <Button
@@ -51,18 +50,7 @@ function TransfersSheet({ onClose }: { onClose: () => void }) {
           onPress={() => removeTransfers(isBusy ? isActive : () => true)}
         />
       }
-    >
-      {isLong ? (
-        <List
-          items={transfers}
-          keyOf={({ id }) => String(id)}
-          renderRow={(transfer) => <TransferRow transfer={transfer} />}
-          whenEmpty={null}
-        />
-      ) : (
-        transfers.map((transfer) => <TransferRow key={transfer.id} transfer={transfer} />)
-      )}
-    </Sheet>
+    />
   );
 }
 
@@ -78,8 +66,8 @@ function TransferRow({ transfer }: { transfer: Transfer }) {
   const online = useOnline();
 
   async function retry() {
-    if (!needsConsent(transfer)) retryTransfer(transfer);
-    else if (await confirmReplace(name)) retryTransfer(transfer, { overwrite: true });
+    if (!failedWith(transfer.failure, 'alreadyExists')) retryTransfer(transfer);
+    else if (await confirmReplace([transfer])) retryTransfer(transfer, { overwrite: true });
   }
 
   return (

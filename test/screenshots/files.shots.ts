@@ -1,0 +1,100 @@
+import { writeTree } from '@dev/sandbox/disk';
+import { choose, enter, openFolder, uploadFiles } from '@test/browser/support/fileManager';
+
+import { test } from './support/fixtures';
+
+const LONG = 'Wedding cakes and celebration catalogue for spring and summer (final, corrected)';
+
+test('browsing and changing', async ({ app, shot, sandbox }) => {
+  await openFolder(app, 'bakery', []);
+  await shot('home');
+  await enter(app, 'public_html');
+  await app.text('Protected').waitFor();
+  await shot('folder');
+  await app.press('Options');
+  await shot('options');
+  await app.press('Close');
+  await app.press('Actions for members');
+  await shot('menu');
+  await app.press('Permissions');
+  await app.press('Others: Write');
+  await shot('permissions');
+  await app.press('Others: Write');
+  await app.press('Close');
+  await app.press('old-site.zip');
+  await shot('not-shown');
+  await app.press('Select');
+  await app.press('index.html');
+  await app.press('images');
+  await shot('selection');
+  await app.press('Compress');
+  await app.fill('Name', 'site.rar');
+  await app.press('Compress');
+  await shot('compress');
+  await app.press('Close');
+  await app.press('Discard');
+  await app.press('Move');
+  await app.press('Browse');
+  await shot('picker');
+  await enter(app, 'shop');
+  await app.press('Choose this folder');
+  writeTree(sandbox.accounts.bakery, { 'public_html/shop/images/': {} });
+  await app.press('Move');
+  await app.button('Skip').waitFor();
+  await shot('replace');
+  await app.press('Skip');
+  await app.heading('2 items were not moved').waitFor();
+  await shot('partly-moved');
+});
+
+test('a folder password', async ({ app, shot }) => {
+  await openFolder(app, 'bakery', ['public_html']);
+  await choose(app, 'members', 'Password-protect');
+  await app.row('corner-cafe').waitFor();
+  await shot('protect');
+  await app.press('Add user');
+  await app.fill('Username', 'two words');
+  await app.press('Add');
+  await shot('protect-user');
+});
+
+test('states and transfers', async ({ app, shot, sandbox }) => {
+  writeTree(sandbox.accounts.bakery, { [`tmp/${LONG}/2027/${LONG}.pdf`]: 'x', 'tmp/empty/': {} });
+  await app.open('bakery', { fileRoute: 'panel' });
+  const listing = sandbox.hold('Fileman::list_files');
+  const allow = sandbox.refuse('Fileman::list_files', 'You do not have the feature “filemanager”.');
+  await app.section('Files');
+  await shot('loading');
+  listing.release();
+  await app.button('Use FTP instead').waitFor();
+  await shot('failed');
+  allow();
+  await app.press('Try again');
+  for (const folder of ['tmp', 'empty']) await enter(app, folder);
+  await app.heading('This folder is empty').waitFor();
+  await shot('empty');
+  await app.press('Back');
+  for (const folder of [LONG, '2027']) await enter(app, folder);
+  await choose(app, `${LONG}.pdf`, 'Download');
+  await app.button(`Save or share ${LONG}.pdf`).waitFor();
+  await shot('long-names');
+
+  const accept = sandbox.refuse('Fileman::upload_files', 'Disk quota exceeded');
+  await uploadFiles(app, { 'prices.csv': 'x' });
+  await app.row('1 transfer failed').waitFor();
+  accept();
+  const sending = sandbox.hold('Fileman::upload_files');
+  await app.press('Home');
+  await enter(app, 'public_html');
+  await uploadFiles(app, { 'menu.pdf': Buffer.alloc(12_000_000) });
+  await sending.arrived;
+  await shot('uploading');
+  await app.text('Uploading menu.pdf').click();
+  await shot('transfers');
+  await app.press('Cancel all');
+  await app.press('Clear the list');
+  await app.setOffline(true);
+  await app.press('Search this folder');
+  await app.fill('Search', 'index');
+  await shot('offline');
+});
