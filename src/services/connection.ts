@@ -1,5 +1,3 @@
-import { randomBytes } from '@noble/hashes/utils.js';
-
 import type { TrustRecords } from '@/domain/certificate';
 import { Failure } from '@/domain/failure';
 import type { FileRoute, Secrets, ServerAddress } from '@/domain/profile';
@@ -19,8 +17,8 @@ export interface ConnectionOptions {
   twoFactorCode?: string;
   network: Network;
   trust: TrustRecords;
-  /** For temporary file names. A phone must pass its own: it lacks Web Crypto, the default. */
-  randomBytes?: RandomBytes;
+  /** For temporary file names. */
+  randomBytes: RandomBytes;
   /** The host name that the panel reported, which FTP's certificate is likely to carry. */
   serverName?: () => string | null;
   /** The secret is out of use (`signInRefused`, `passwordUncertain`): ask the owner for it. */
@@ -77,7 +75,7 @@ export function openConnection(options: ConnectionOptions): Connection {
     gate,
     panel,
     panelSignedIn: hasSignedIn,
-    randomBytes: options.randomBytes ?? randomBytes,
+    randomBytes: options.randomBytes,
     serverName: () => options.serverName?.() ?? null,
     onRoute: (route) => options.onFileRoute?.(route),
   });

@@ -43,6 +43,8 @@ export const panelFailures = defineStrings({
       'A CNAME must be the only record of its name, and %{name} already has one of type %{type}.',
     recordNotText:
       'This record holds bytes that are not text, so it cannot be edited here without damage.',
+    passwordPartlyChanged:
+      'The old password still works from these hosts, where the server could not change it:',
   },
   es: {
     signInRefused:
@@ -87,5 +89,7 @@ export const panelFailures = defineStrings({
       'Un CNAME debe ser el único registro de su nombre, y %{name} ya tiene uno de tipo %{type}.',
     recordNotText:
       'Este registro contiene bytes que no son texto, así que no se puede editar aquí sin dañarlo.',
+    passwordPartlyChanged:
+      'La contraseña anterior aún funciona desde estos hosts, donde el servidor no pudo cambiarla:',
   },
 });
