@@ -6,7 +6,8 @@ import { call, defineModule } from '../module';
 import { htmlPage } from '../replies';
 import { sites } from './siteDomains';
 
-const FEATURES = `addondomains apitokens autoresponders awstats backup bandwidth changemx cron
+const FEATURES =
+  `addondomains apitokens autoresponders autossl awstats backup bandwidth changemx cron
   defaultaddress diskusageviewer email_disk_usage emailauth emaildomainfwd errlog filemanager
   forwarders ftpaccts ipdeny lastvisits multiphp mysql parkeddomains password phpmyadmin popaccts
   rawlog redirects serverstatus simplezoneedit sslinstall sslmanager subdomains twofactorauth
@@ -17,7 +18,7 @@ export const contactEmails = accountState(({ username }) => ({
   second: '',
 }));
 
-function usageOf(account: SandboxAccount) {
+export function usageOf(account: SandboxAccount) {
   const { bytes, entries } = diskUsage(account.folder);
   return { usedMB: Number((bytes / BYTES_PER_MB).toFixed(2)), entries };
 }
@@ -42,6 +43,8 @@ const stats: Record<string, (account: SandboxAccount) => object> = {
   apacheversion: () => ({ value: '2.4.65' }),
   cpanelversion: () => ({ value: '134.0 (build 45)' }),
   operatingsystem: () => ({ value: 'linux' }),
+  perlversion: () => ({ value: '5.32.1' }),
+  sendmailpath: () => ({ value: '/usr/sbin/sendmail' }),
 };
 
 export default defineModule({
@@ -56,7 +59,7 @@ export default defineModule({
           ip: account.ip,
           plan: account.plan,
           theme: 'jupiter',
-          owner: 'root',
+          owner: account.username === 'photos' ? 'harbourhost' : 'root',
           contact_email: contactEmails(account).first,
           contact_email_2: contactEmails(account).second,
           bandwidth_limit: String((account.bandwidthLimitMB ?? 0) * BYTES_PER_MB),

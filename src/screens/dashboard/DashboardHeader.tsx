@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Gradient } from '@/components/Gradient';
@@ -10,20 +11,15 @@ import type { AccountInfo } from '@/domain/account';
 import { useOnline } from '@/hooks/useOnline';
 import { useOpenProfile } from '@/hooks/useOpenProfile';
 import { t } from '@/i18n';
-import { contentColumn, GUTTER, radius, themedStyles } from '@/theme';
+import { contentColumn, GUTTER, radius } from '@/theme';
 
-export function DashboardHeader({ info }: { info: AccountInfo }) {
-  const styles = useStyles();
+export function DashboardHeader({ info, children }: { info: AccountInfo; children: ReactNode }) {
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + 16;
-  const facts = [
-    [t('dashboard.ip'), info.ip],
-    [t('dashboard.server'), info.serverName],
-    [t('dashboard.php'), info.phpVersion],
-  ];
+  const online = useOnline();
 
   return (
-    <Gradient kind={useOnline() ? 'action' : 'offline'} style={[styles.header, { paddingTop }]}>
+    <Gradient kind={online ? 'action' : 'offline'} style={[styles.header, { paddingTop }]}>
       {useIsFocused() && <StatusBar style="light" />}
       <View style={styles.column}>
         <View style={styles.titleLine}>
@@ -49,25 +45,21 @@ export function DashboardHeader({ info }: { info: AccountInfo }) {
               {useOpenProfile()?.label}
             </Text>
           </View>
+          <IconButton
+            variant="onGradient"
+            icon="search-outline"
+            label={t('common.search')}
+            disabled={!online}
+            onPress={() => navigation.navigate('Search')}
+          />
         </View>
-        <View style={styles.facts}>
-          {facts.map(([label, value]) => (
-            <View key={label} accessible style={styles.fact}>
-              <Text variant="detail" color="onFill">
-                {label}
-              </Text>
-              <Text variant="label" color="onFill" numberOfLines={1}>
-                {value || '—'}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {children}
       </View>
     </Gradient>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   header: {
     marginBottom: 16,
     borderBottomLeftRadius: radius.sheet,
@@ -76,16 +68,4 @@ const useStyles = themedStyles((palette) => ({
   column: { ...contentColumn, gap: 14, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   titles: { flex: 1 },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    rowGap: 6,
-    paddingVertical: 10,
-    paddingHorizontal: 16,
-    borderRadius: radius.card,
-    backgroundColor: palette.shade,
-  },
-  fact: { maxWidth: '100%' },
-}));
+});

@@ -1,26 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { UsageMeter } from '@/components/Meter';
+import { ButtonRow } from '@/components/ButtonRow';
 import { OverQuotaBanner } from '@/components/OverQuotaBanner';
 import { Body } from '@/components/screen/Body';
 import type { ScreenProps } from '@/components/screen/routes';
 import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { NoData, StaleBanner } from '@/components/state/QueryState';
-import { Touchable } from '@/components/Touchable';
 import { useAccountInfo } from '@/hooks/useAccountInfo';
 import { useOnline } from '@/hooks/useOnline';
-import { formatNumber, t } from '@/i18n';
-import { refreshServerData } from '@/stores/serverData';
+import { t } from '@/i18n';
 
 import { OpenServer } from '../signIn/OpenServer';
 import { useEditServer } from '../signIn/useEditServer';
 import { DashboardHeader } from './DashboardHeader';
+import { refreshDashboard } from './extras';
+import { NeedsAttention } from './NeedsAttention';
 import { SectionGrid } from './SectionGrid';
-
-const refreshEverything = () => refreshServerData([{ key: [] }]);
+import { ServerFacts } from './ServerFacts';
+import { UsageCard } from './UsageCard';
 
 export function DashboardScreen({ route }: ScreenProps<'Dashboard'>) {
   const { profileId } = route.params;
@@ -37,60 +37,40 @@ function Dashboard({ profileId }: { profileId: string }) {
   const online = useOnline();
   const account = useAccountInfo();
   const info = account.data;
-  const freeUpSpace = () => navigation.navigate('FreeUpSpace');
+  const { width, height, fontScale } = useWindowDimensions();
+  // Where room is short, the facts leave the fixed header and scroll with the page.
+  const isRoomy = width / fontScale >= 350 && height / fontScale >= 700;
+
+  // A full account may be unable to sign in to the panel, while FTP still deletes.
+  const waysOut = [
+    { label: t('dashboard.openFiles'), onPress: () => navigation.navigate('Files') },
+    { label: t('profiles.edit'), onPress: editServer },
+  ].map((way) => <Button key={way.label} variant={info ? 'tinted' : 'plain'} {...way} />);
 
   if (!info) {
     return (
       <Screen title={t('dashboard.title')}>
         <Body>
-          <NoData query={account}>
-            {/* A full account may be unable to sign in to the panel, while FTP still deletes. */}
-            <Button
-              variant="plain"
-              label={t('dashboard.openFiles')}
-              onPress={() => navigation.navigate('Files')}
-            />
-            <Button variant="plain" label={t('profiles.edit')} onPress={editServer} />
-          </NoData>
+          <NoData query={account}>{waysOut}</NoData>
         </Body>
       </Screen>
     );
   }
   return (
     <>
-      <DashboardHeader info={info} />
-      <Body onRefresh={refreshEverything}>
+      <DashboardHeader info={info}>
+        {isRoomy && <ServerFacts onGradient info={info} />}
+      </DashboardHeader>
+      <Body onRefresh={refreshDashboard}>
         <StaleBanner query={account} />
-        <OverQuotaBanner info={info} onPress={online ? freeUpSpace : undefined} />
-        <Card>
-          <Touchable
-            accessibilityHint={t('dashboard.freeUpSpace')}
-            disabled={!online}
-            onPress={freeUpSpace}
-            style={{ marginBottom: -12 }}
-          >
-            <UsageMeter
-              label={t('dashboard.disk')}
-              used={info.diskUsedMB}
-              limit={info.diskLimitMB}
-            />
-          </Touchable>
-          <UsageMeter
-            label={t('dashboard.bandwidth')}
-            tone="info"
-            used={info.bandwidthUsedMB}
-            limit={info.bandwidthLimitMB}
-          />
-          {info.filesUsed !== null && (
-            <UsageMeter
-              label={t('dashboard.fileCount')}
-              tone="success"
-              unit={formatNumber}
-              used={info.filesUsed}
-              limit={info.filesLimit}
-            />
-          )}
-        </Card>
+        {online && account.error && <ButtonRow>{waysOut}</ButtonRow>}
+        <OverQuotaBanner
+          info={info}
+          onPress={online ? () => navigation.navigate('FreeUpSpace') : undefined}
+        />
+        {!isRoomy && <ServerFacts info={info} />}
+        <UsageCard info={info} />
+        <NeedsAttention info={info} />
         <Section title={t('dashboard.manage')}>
           <SectionGrid />
         </Section>

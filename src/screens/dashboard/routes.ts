@@ -1,7 +1,11 @@
 import type { ScreensOf } from '@/components/screen/routes';
 
 import { DashboardScreen } from './DashboardScreen';
+import { SearchScreen } from './SearchScreen';
 
-export type DashboardRoutes = { Dashboard: { profileId: string } };
+export type DashboardRoutes = { Dashboard: { profileId: string }; Search: undefined };
 
-export const dashboardScreens: ScreensOf<DashboardRoutes> = { Dashboard: DashboardScreen };
+export const dashboardScreens: ScreensOf<DashboardRoutes> = {
+  Dashboard: DashboardScreen,
+  Search: SearchScreen,
+};

@@ -15,3 +15,18 @@ export const SECTIONS = [
   { route: 'Cron', icon: 'time-outline', tone: 'accent' },
   { route: 'Feedback', icon: 'chatbubble-outline', tone: 'success' },
 ] as const satisfies { route: keyof ReactNavigation.RootParamList; icon: IconName; tone: Tone }[];
+
+export type SectionName = (typeof SECTIONS)[number]['route'];
+
+/** A section is off when all of its features are. Files is not here: FTP needs none. */
+export const FEATURES_OF: Partial<Record<SectionName, string[]>> = {
+  Email: ['popaccts', 'forwarders', 'emaildomainfwd', 'defaultaddress', 'autoresponders'],
+  FtpAccounts: ['ftpaccts'],
+  Backups: ['backup'],
+  Domains: ['subdomains', 'parkeddomains', 'addondomains', 'redirects'],
+  Dns: ['simplezoneedit', 'zoneedit', 'changemx'],
+  Mysql: ['mysql'],
+  Stats: ['awstats', 'webalizer', 'lastvisits', 'rawlog', 'errlog'],
+  Security: ['ipdeny'],
+  Cron: ['cron'],
+};
