@@ -11,9 +11,11 @@ import { useDeviceEvents } from '@/hooks/useDeviceEvents';
 import { Navigation } from '@/navigation/Navigation';
 import { Recovery } from '@/navigation/Recovery';
 import { ThemeProvider } from '@/navigation/ThemeProvider';
+import { AppLock } from '@/screens/settings/AppLock';
 import { loadPreferences } from '@/stores/preferences';
 import { loadProfiles } from '@/stores/profiles';
 import { queryClient } from '@/stores/queryClient';
+import { clearTransfers } from '@/stores/transfers';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -25,14 +27,16 @@ export function App() {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
-              <ErrorBoundary
-                fallbackRender={({ error, resetErrorBoundary }) => (
-                  <Recovery error={error} onRetry={resetErrorBoundary} />
-                )}
-              >
-                <Startup />
-              </ErrorBoundary>
-              <ToastHost />
+              <AppLock>
+                <ErrorBoundary
+                  fallbackRender={({ error, resetErrorBoundary }) => (
+                    <Recovery error={error} onRetry={resetErrorBoundary} />
+                  )}
+                >
+                  <Startup />
+                </ErrorBoundary>
+                <ToastHost />
+              </AppLock>
             </ThemeProvider>
           </QueryClientProvider>
         </KeyboardProvider>
@@ -45,6 +49,8 @@ export function App() {
 function Startup() {
   const [outcome, setOutcome] = useState<{ error?: unknown } | null>(null);
 
+  // Removes the downloads that a killed run left behind.
+  useEffect(() => void clearTransfers(), []);
   useEffect(() => {
     if (outcome) return SplashScreen.hide();
     Promise.all([loadPreferences(), loadProfiles()]).then(

@@ -1,5 +1,7 @@
 import type { ScreensOf } from '@/components/screen/routes';
 
+import { SettingsScreen } from './SettingsScreen';
+
 export type SettingsRoutes = { Settings: undefined };
 
-export const settingsScreens: ScreensOf<SettingsRoutes> = {};
+export const settingsScreens: ScreensOf<SettingsRoutes> = { Settings: SettingsScreen };

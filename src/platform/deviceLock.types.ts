@@ -1,0 +1,1 @@
+export type OwnerCheck = 'confirmed' | 'refused' | 'noDeviceCode';
