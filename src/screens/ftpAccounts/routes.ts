@@ -1,5 +1,17 @@
 import type { ScreensOf } from '@/components/screen/routes';
 
-export type FtpAccountsRoutes = { FtpAccounts: undefined; NewFtpAccount: undefined };
+import { FtpAccountScreen } from './FtpAccountScreen';
+import { FtpAccountsScreen } from './FtpAccountsScreen';
+import { NewFtpAccountScreen } from './NewFtpAccountScreen';
 
-export const ftpAccountsScreens: ScreensOf<FtpAccountsRoutes> = {};
+export type FtpAccountsRoutes = {
+  FtpAccounts: undefined;
+  NewFtpAccount: undefined;
+  FtpAccount: { login: string };
+};
+
+export const ftpAccountsScreens: ScreensOf<FtpAccountsRoutes> = {
+  FtpAccounts: FtpAccountsScreen,
+  NewFtpAccount: NewFtpAccountScreen,
+  FtpAccount: FtpAccountScreen,
+};
