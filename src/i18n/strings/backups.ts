@@ -1,3 +1,88 @@
 import { defineStrings } from '../defineStrings';
 
-export const backups = defineStrings({ en: {}, es: {} });
+export const backups = defineStrings({
+  en: {
+    new: 'New backup',
+    start: 'Start backup now',
+    started: 'Backup started',
+    startedRemote: 'Backup started. It goes to %{host} when ready.',
+    search: 'Search %{count} backups',
+    empty: {
+      title: 'No backups on the server',
+      message:
+        'A full backup packs your sites, mail, databases and settings into one file. Make one before a big change.',
+    },
+    note: 'Backups here count towards your disk quota. Only your provider can restore a full backup.',
+    status: { complete: 'Complete', in_progress: 'In progress', failed: 'Failed' },
+    running: 'It is still being written. You can download or delete it once it has finished.',
+    failed: 'This backup did not finish, so it cannot be restored.',
+    file: 'File',
+    size: 'Size',
+    download: 'Download',
+    destination: 'Save to',
+    destinations: { homedir: 'Home folder', ftp: 'FTP', sftp: 'SFTP', scp: 'SCP' },
+    destinationHints: {
+      homedir: 'Stays on this server, and counts towards your disk quota.',
+      ftp: 'FTP may send the backup and password unencrypted. Prefer SFTP or SCP.',
+      sftp: 'Sent over SSH. The remote server must also allow SCP.',
+      scp: 'Sent over SSH to another server.',
+    },
+    host: 'Remote host',
+    port: 'Port',
+    user: 'Username',
+    passwordHint: 'Passed to your hosting server for this backup. Never saved on this phone.',
+    directory: 'Remote folder',
+    directoryHint: 'Optional. Starts at that login’s own folder.',
+    email: 'Notify by email',
+    emailHint: 'Optional. The server reports success or failure to this address.',
+    startsNow: 'One full backup starts now and runs on the server. You can close the app.',
+    noRoom: {
+      title: 'This backup may not fit',
+      message:
+        'It could take up to %{needed}, and %{free} is free. A full disk stops mail and uploads.',
+      confirm: 'Start anyway',
+    },
+  },
+  es: {
+    new: 'Nueva copia',
+    start: 'Iniciar la copia ahora',
+    started: 'Copia iniciada',
+    startedRemote: 'Copia iniciada. Se enviará a %{host} al terminar.',
+    search: 'Buscar en %{count} copias',
+    empty: {
+      title: 'No hay copias en el servidor',
+      message:
+        'Una copia completa reúne tus sitios, correo, bases de datos y ajustes en un archivo. Haz una antes de un cambio importante.',
+    },
+    note: 'Estas copias cuentan para tu cuota de disco. Solo tu proveedor puede restaurar una copia completa.',
+    status: { complete: 'Completa', in_progress: 'En curso', failed: 'Fallida' },
+    running: 'Aún se está escribiendo. Podrás descargarla o eliminarla cuando termine.',
+    failed: 'Esta copia no terminó, así que no se puede restaurar.',
+    file: 'Archivo',
+    size: 'Tamaño',
+    download: 'Descargar',
+    destination: 'Guardar en',
+    destinations: { homedir: 'Carpeta de inicio', ftp: 'FTP', sftp: 'SFTP', scp: 'SCP' },
+    destinationHints: {
+      homedir: 'Se queda en este servidor y cuenta para tu cuota de disco.',
+      ftp: 'FTP puede enviar la copia y la contraseña sin cifrar. Es mejor SFTP o SCP.',
+      sftp: 'Se envía por SSH. El servidor remoto también debe admitir SCP.',
+      scp: 'Se envía por SSH a otro servidor.',
+    },
+    host: 'Host remoto',
+    port: 'Puerto',
+    user: 'Usuario',
+    passwordHint: 'Se pasa a tu servidor para esta copia. Nunca se guarda en este teléfono.',
+    directory: 'Carpeta remota',
+    directoryHint: 'Opcional. Parte de la carpeta propia de ese usuario.',
+    email: 'Avisar por correo',
+    emailHint: 'Opcional. El servidor informa del resultado a esta dirección.',
+    startsNow: 'Se inicia ahora una copia completa en el servidor. Puedes cerrar la app.',
+    noRoom: {
+      title: 'Puede que esta copia no quepa',
+      message:
+        'Podría ocupar hasta %{needed} y quedan %{free} libres. Un disco lleno detiene el correo y las subidas.',
+      confirm: 'Iniciar igualmente',
+    },
+  },
+});
