@@ -3,6 +3,7 @@ import { BYTES_PER_MB } from '@/i18n/format';
 import { accountState, type SandboxAccount } from '../account';
 import type { AccountName } from '../logins';
 import { call, defineModule, Refusal } from '../module';
+import { escapeHtml, htmlPage } from '../replies';
 import { requireStrong } from './passwords';
 
 const feature = 'mysql';
@@ -97,6 +98,16 @@ const grantsOf = (account: SandboxAccount, kind: Kind, name: string) =>
   mysql(account).grants.filter((grant) => grant[kind] === name);
 
 export default defineModule({
+  pages: {
+    '/3rdparty/phpMyAdmin/index.php'(account, { searchParams }) {
+      const chosen = searchParams.get('db');
+      const links = [...mysql(account).databases.keys()].map(
+        (name) => `<li><a href="?db=${encodeURIComponent(name)}">${escapeHtml(name)}</a>`,
+      );
+      const content = chosen ? `<p>Tables of ${escapeHtml(chosen)}` : `<ul>${links.join('')}</ul>`;
+      return htmlPage('Sandbox phpMyAdmin', content);
+    },
+  },
   uapi: {
     'Mysql::get_restrictions': call({
       feature,
