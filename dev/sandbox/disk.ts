@@ -13,6 +13,8 @@ export interface Entry {
   content?: string | Buffer;
   /** Pads the file to this size with a hole, which takes no real space. */
   megabytes?: number;
+  /** The last bytes of a padded file, after the hole. */
+  ending?: string;
   linkTo?: string;
   mode?: number;
   daysOld?: number;
@@ -40,7 +42,11 @@ export function writeTree(account: Pick<SandboxAccount, 'folder'>, tree: Tree) {
     else if (entry.linkTo) fs.symlinkSync(entry.linkTo, path);
     else fs.writeFileSync(path, entry.content ?? '', { mode: 0o644 });
     handOver(path);
-    if (entry.megabytes) fs.truncateSync(path, Math.round(entry.megabytes * BYTES_PER_MB));
+    if (entry.megabytes) {
+      const size = Math.round(entry.megabytes * BYTES_PER_MB);
+      fs.truncateSync(path, size - Buffer.byteLength(entry.ending ?? ''));
+      if (entry.ending) fs.appendFileSync(path, entry.ending);
+    }
     if (entry.mode) fs.chmodSync(path, entry.mode);
     if (entry.daysOld) {
       const modified = new Date(Date.now() - entry.daysOld * DAY_MS);

@@ -45,6 +45,14 @@ const ERROR_LOG = Array.from(
     `[03-Jan-2027 09:${10 + (line >> 2)}:${10 + (line % 4) * 15} UTC] PHP Warning:  Undefined array key "size" in index.php on line 4\n`,
 ).join('');
 
+const BAKERY_LOG_END = `
+${ERROR_LOG}[04-Jan-2027 16:02:41 UTC] PHP Fatal error:  Uncaught TypeError: opening_hours(): Argument #1 ($weekday) must be of type int, null given in /home/bakery/public_html/wp-content/themes/crust/functions.php:2
+Stack trace:
+#0 /home/bakery/public_html/index.php(4): opening_hours(NULL)
+#1 {main}
+  thrown in /home/bakery/public_html/wp-content/themes/crust/functions.php on line 2
+`;
+
 const skeleton: Tree = {
   'etc/': { mode: 0o750, daysOld: 200 },
   'mail/': { mode: 0o751 },
@@ -59,7 +67,7 @@ export const homes: Record<AccountName, Tree> = {
     'logs/example.com-Dec-2026.gz': { megabytes: 9, daysOld: 7 },
     'cakes.example/index.html': page('Celebration cakes', 'Made to order.'),
     'public_html/.htaccess': { content: HTACCESS, daysOld: 4 },
-    'public_html/error_log': { content: ERROR_LOG, megabytes: 412 },
+    'public_html/error_log': { content: ERROR_LOG, megabytes: 412, ending: BAKERY_LOG_END },
     'public_html/hero.png': { content: picture, daysOld: 26 },
     'public_html/index.html': { content: page('The Bakery', 'Fresh bread daily.'), daysOld: 26 },
     'public_html/index.php': { content: INDEX_PHP, daysOld: 26 },
@@ -81,7 +89,7 @@ export const homes: Record<AccountName, Tree> = {
     'backup-11.2.2026_03-10-44_photos.tar.gz': { megabytes: 3277, mode: 0o600, daysOld: 66 },
     'logs/example.org-Dec-2026.gz': { megabytes: 36, daysOld: 7 },
     'public_html/.htaccess': { content: HTACCESS, daysOld: 90 },
-    'public_html/error_log': { content: ERROR_LOG, megabytes: 610 },
+    'public_html/error_log': { content: ERROR_LOG, megabytes: 610, ending: `\n${ERROR_LOG}` },
     'public_html/index.html': { content: page('Photo shop', 'Prints and frames.'), daysOld: 90 },
     'public_html/media/promo.mp4': { megabytes: 240, daysOld: 120 },
     'public_html/media/sunrise.png': { content: picture, daysOld: 120 },

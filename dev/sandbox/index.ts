@@ -103,6 +103,7 @@ export async function startSandbox(options: SandboxOptions = {}) {
       requests: dispatcher.log,
       signInAttempts: signIn.attempts,
       ...faults.controls,
+      openSessions: () => signIn.sessions.size,
       /** Kills every cookie, as a change of the phone's address does. */
       endSessions: () => signIn.sessions.clear(),
       async reset() {

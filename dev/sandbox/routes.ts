@@ -70,6 +70,7 @@ export function createRoutes(
         ? signIn.logIn(body.form)
         : signIn.loginPage(200, body.form.get('goto_uri') ?? '/');
     }
+    if (url.pathname === '/logout/') return signIn.logOut(headers);
     if (headers.authorization?.startsWith('cpanel ')) return TOKEN_DENIED;
     return signedIn ? showPage(signedIn, url) : signIn.loginPage(session ? 200 : 401, rest);
   };

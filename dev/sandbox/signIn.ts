@@ -50,10 +50,16 @@ export function createSignIn(accounts: SandboxAccount[], { host }: Faults) {
     return html(status, htmlPage('Sandbox panel login', form));
   }
 
+  function byCookie(securityToken: string, headers: IncomingHttpHeaders) {
+    const session = sessions.get(securityToken);
+    return session && headers.cookie?.split('; ').includes(session.cookie) ? session : undefined;
+  }
+
   return {
     attempts,
     sessions,
     loginPage,
+    byCookie,
 
     byHeader(headers: IncomingHttpHeaders) {
       const [, scheme, value = ''] =
@@ -64,9 +70,9 @@ export function createSignIn(accounts: SandboxAccount[], { host }: Faults) {
       return attempt('basic', splitAtColon(Buffer.from(value, 'base64').toString()), codeFits);
     },
 
-    byCookie(securityToken: string, headers: IncomingHttpHeaders) {
-      const session = sessions.get(securityToken);
-      return session && headers.cookie?.split('; ').includes(session.cookie) ? session : undefined;
+    logOut(headers: IncomingHttpHeaders): Reply {
+      for (const token of sessions.keys()) if (byCookie(token, headers)) sessions.delete(token);
+      return loginPage(200);
     },
 
     logIn(form: URLSearchParams): Reply {
