@@ -61,7 +61,8 @@ export interface Culprit {
   problem: string;
 }
 
-const PHP_PLACE = / in ((?:(?! in \/).)+?)(?: on line |:)(\d+)(?=$|\\n|'$|; PHP message)/;
+const PHP_PLACE =
+  / in (\/(?:(?! in \/).)+?|\S+\.php)(?: on line |:)(\d+)(?=$|\\n|'$|; PHP message)/;
 const HTACCESS_PLACE = /(?:^| )(\/(?:(?! \/).)*?\/\.htaccess)(?::|(?= pcfg_openfile))/;
 
 /** The account's file that a message blames. `home` is the server's path of the home, if known. */
@@ -70,7 +71,7 @@ export function findCulprit(message: string, home: string, docRoot: string | nul
   if (!place || !named) return null;
   const path = named.startsWith('/')
     ? home && fromServerPath(home, named)
-    : /^\S+\.php$/.test(named) && docRoot && resolvePath(docRoot, named);
+    : docRoot && resolvePath(docRoot, named);
   if (!path || named.endsWith("'d code")) return null;
   return {
     path,

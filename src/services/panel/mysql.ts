@@ -67,7 +67,9 @@ export const changeDbPassword = (panel: PanelClient, user: string, password: str
     const failures = (await panel.write(call, passwordReply))?.failures ?? [];
     if (failures.length === 0) return;
     const reasons = failures.map(({ host, error }) => `${host}: ${error}`);
-    throw new Failure('refused', { serverText: cleanServerText(reasons, [password]) });
+    throw new Failure('passwordPartlyChanged', {
+      serverText: cleanServerText(reasons, [password]),
+    });
   });
 
 export const readPrivileges = (panel: PanelClient, user: string, database: string) =>

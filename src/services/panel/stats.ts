@@ -51,14 +51,12 @@ const visitorRow = z
   });
 
 const given = (header: string) => (header === '-' ? '' : header);
-const sameVisit = (a: Visitor, b: Visitor) =>
-  a.ip === b.ip && JSON.stringify(a) === JSON.stringify(b);
 
-/** A server that ignores `ssl` gives one log twice, a few requests apart on a busy site. */
-function isSameLog(first: Visitor[], second: Visitor[]): boolean {
-  const middle = first.length >> 1;
-  const sample = first.slice(middle, middle + 10);
-  return sample.length > 0 && sample.every((visit) => second.some((it) => sameVisit(it, visit)));
+/** A server that ignores `ssl` gives one log twice, so what is in both counts once. */
+function merge(first: Visitor[], second: Visitor[]): Visitor[] {
+  const keyOf = ({ time, ip, status, url }: Visitor) => `${time.getTime()} ${ip} ${status} ${url}`;
+  const seen = new Set(first.map(keyOf));
+  return first.concat(second.filter((visitor) => !seen.has(keyOf(visitor))));
 }
 
 export interface LatestVisitors {
@@ -79,7 +77,7 @@ export async function listVisitors(panel: PanelClient, site: Site): Promise<Late
   );
   const missing = logs.find((log) => log instanceof Failure) ?? null;
   const [secure = [], plain = []] = logs.map((log) => (log instanceof Failure ? [] : log));
-  const visitors = isSameLog(plain, secure) ? secure : secure.concat(plain);
+  const visitors = merge(secure, plain);
   if (missing && visitors.length === 0) throw missing;
   return { visitors: visitors.sort((a, b) => b.time.getTime() - a.time.getTime()), missing };
 }
