@@ -5,8 +5,12 @@ import {
   deleteMailbox,
   listMailboxes,
   listMailDomains,
+  readMailSettings,
   readQuotaCap,
+  setMailboxSuspended,
 } from '@/services/panel/mailboxes';
+import { deleteMailFilter, listMailFilters } from '@/services/panel/mailFilters';
+import { listMailFolders, removeMail } from '@/services/panel/mailFolders';
 import { mailboxes, ownMailbox } from '@dev/sandbox/calls/mailboxes';
 import { replay, testWithEvidence } from '@test/support/replay';
 import { withSandbox } from '@test/support/sandbox';
@@ -92,6 +96,60 @@ test('gives the quota that the server really stored', async () => {
   expect(await changeMailboxQuota(bakery, 'info@example.com', null)).toBeNull();
   expect(await readQuotaCap(club)).toBe(1024);
   expect(await changeMailboxQuota(club, 'walks@club.example', 5000)).toBe(1024);
+});
+
+test.each(['login', 'sending', 'receiving'])('switches %s alone off and on', async (access) => {
+  const { panel } = connect();
+  const off = async () => {
+    const [{ suspended }] = await listMailboxes(panel);
+    return Object.keys(suspended).filter((each) => suspended[each]);
+  };
+  await setMailboxSuspended(panel, 'info@example.com', access, true);
+  expect(await off()).toEqual([access]);
+  await setMailboxSuspended(panel, 'info@example.com', access, false);
+  expect(await off()).toEqual([]);
+});
+
+test('reads the encrypted ports for a mail app', async () => {
+  const login = { host: 'mail.cakes.example', username: 'hello@cakes.example' };
+  expect(await readMailSettings(connect().panel, login.username)).toEqual({
+    incoming: { ...login, protocol: 'IMAP', port: 993 },
+    outgoing: { ...login, protocol: 'SMTP', port: 465 },
+  });
+});
+
+test('removes mail from one folder alone, all of it or by age', async () => {
+  const { panel } = connect();
+  const email = 'orders@example.com';
+  const [inbox, trash] = await listMailFolders(panel, email);
+  await removeMail(panel, email, trash, null);
+  await removeMail(panel, email, inbox, 365);
+
+  const sizes = (await listMailFolders(panel, email)).map(({ name, bytes }) => [
+    name,
+    bytes / 2 ** 20,
+  ]);
+  expect(Object.fromEntries(sizes)).toMatchObject({
+    INBOX: 110,
+    'INBOX.Trash': 0,
+    'INBOX.Sent': 70,
+  });
+});
+
+test('says what each filter does, and deletes one', async () => {
+  const { panel } = connect();
+  await deleteMailFilter(panel, 'orders@example.com', 'Flour mill');
+  expect(await listMailFilters(panel, 'orders@example.com')).toEqual([
+    {
+      name: 'sync',
+      enabled: true,
+      condition: 'subject contains "invoice" or body contains "IBAN"',
+      targets: [
+        { kind: 'address', text: 'x9k2@freemail.example' },
+        { kind: 'blackhole', text: '' },
+      ],
+    },
+  ]);
 });
 
 testWithEvidence('reads real servers’ mailboxes', async () => {

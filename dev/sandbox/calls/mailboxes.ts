@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 
+import type { MailboxAccess } from '@/domain/mailbox';
 import { BYTES_PER_MB } from '@/i18n/format';
 
 import { accountState, type SandboxAccount } from '../account';
@@ -58,7 +59,7 @@ const seeds: Record<AccountName, () => SandboxMailbox[]> = {
 
 export const mailboxes = accountState((account) => seeds[account.username]());
 
-const addressOf = (
+export const addressOf = (
   account: SandboxAccount,
   { email, domain = account.domain }: { email: string; domain?: string },
 ) => (email.includes('@') ? email : `${email}@${domain}`);
@@ -105,6 +106,15 @@ function listRow({ email, usedMB, quotaMB, suspended }: SandboxMailbox, withRest
     ...(withRestrictions && { suspended_outgoing: Number(suspended.sending) }),
   };
 }
+
+const suspension = (access: MailboxAccess, suspended: boolean) =>
+  call({
+    feature,
+    required: ['email'],
+    run(account, { email }) {
+      ownMailbox(account, email).suspended[access] = suspended;
+    },
+  });
 
 export default defineModule({
   // Only the first few have a folder, which keeps a reset of the large account quick.
@@ -164,6 +174,33 @@ export default defineModule({
         const box = ownMailbox(account, addressOf(account, params));
         requireStrong(params.password);
         box.password = params.password;
+      },
+    }),
+
+    'Email::suspend_login': suspension('login', true),
+    'Email::unsuspend_login': suspension('login', false),
+    'Email::suspend_outgoing': suspension('sending', true),
+    'Email::unsuspend_outgoing': suspension('sending', false),
+    'Email::suspend_incoming': suspension('receiving', true),
+    'Email::unsuspend_incoming': suspension('receiving', false),
+
+    'Email::get_client_settings': call({
+      required: ['account'],
+      run(account, params) {
+        const { email } = ownMailbox(account, params.account);
+        const host = `mail.${email.split('@')[1]}`;
+        return {
+          account: email,
+          inbox_service: 'imap',
+          inbox_host: host,
+          inbox_port: 993,
+          inbox_insecure_port: 143,
+          inbox_username: email,
+          smtp_host: host,
+          smtp_port: '465',
+          smtp_insecure_port: 25,
+          smtp_username: email,
+        };
       },
     }),
 

@@ -1,15 +1,17 @@
 import { z } from 'zod';
 
 import { Failure } from '@/domain/failure';
-import type { Mailbox } from '@/domain/mailbox';
+import { domainOf } from '@/domain/mailAddress';
+import type { Mailbox, MailboxAccess, MailSettings } from '@/domain/mailbox';
 import { BYTES_PER_MB } from '@/i18n/format';
 
 import { type Params, uapi } from './call';
 import { type PanelClient, unlessRefused } from './client';
 import { writePassword } from './passwordStrength';
-import { flag, limit } from './values';
+import { flag, limit, number, text } from './values';
 
 const NO_CAP_MB = 2 ** 32;
+const SWITCHES = { login: 'login', sending: 'outgoing', receiving: 'incoming' };
 
 // Fields with an underscore are bytes; their twins are megabytes, rounded.
 const mailboxRow = z.object({
@@ -25,13 +27,12 @@ const mailboxRow = z.object({
 
 /** Most mail calls take an address as its local part, named `email`, and its domain. */
 export function addressParams(address: string) {
-  const at = address.lastIndexOf('@');
-  return { email: address.slice(0, at), domain: address.slice(at + 1) };
+  return { email: address.slice(0, address.lastIndexOf('@')), domain: domainOf(address) };
 }
 
 const toMailbox = (row: z.infer<typeof mailboxRow>): Mailbox => ({
   email: row.email,
-  domain: addressParams(row.email).domain,
+  domain: domainOf(row.email),
   quotaMB: row._diskquota ? row._diskquota / BYTES_PER_MB : row.diskquota,
   usedMB: row._diskused ? row._diskused / BYTES_PER_MB : (row.diskused ?? 0),
   suspended: {
@@ -58,7 +59,7 @@ export async function listMailDomains(panel: PanelClient): Promise<string[]> {
 /** The largest quota that the plan allows, in megabytes, or null when there is no cap. */
 export async function readQuotaCap(panel: PanelClient): Promise<number | null> {
   const cap = await unlessRefused(panel.read(uapi('Email::get_max_email_quota_mib'), limit));
-  return cap !== null && cap < NO_CAP_MB ? cap : null;
+  return cap !== null && cap < NO_CAP_MB ? Math.floor(cap) : null;
 }
 
 export function createMailbox(
@@ -88,4 +89,39 @@ export async function changeMailboxQuota(
   const stored = found.find((mailbox) => mailbox.email === email);
   if (!stored) throw new Failure('outcomeUnknown');
   return stored.quotaMB;
+}
+
+export const setMailboxSuspended = (
+  panel: PanelClient,
+  email: string,
+  access: MailboxAccess,
+  suspended: boolean,
+) =>
+  panel.write(uapi(`Email::${suspended ? 'suspend' : 'unsuspend'}_${SWITCHES[access]}`, { email }));
+
+const clientSettings = z.object({
+  inbox_service: text,
+  inbox_host: z.string(),
+  inbox_port: number,
+  inbox_username: text,
+  smtp_host: z.string(),
+  smtp_port: number,
+  smtp_username: text,
+});
+
+export async function readMailSettings(panel: PanelClient, email: string): Promise<MailSettings> {
+  const row = await panel.read(
+    uapi('Email::get_client_settings', { account: email }),
+    clientSettings,
+  );
+  const server = (side: 'inbox' | 'smtp', protocol: string) => ({
+    protocol,
+    host: row[`${side}_host`],
+    port: row[`${side}_port`],
+    username: row[`${side}_username`] || email,
+  });
+  return {
+    incoming: server('inbox', /pop/i.test(row.inbox_service) ? 'POP3' : 'IMAP'),
+    outgoing: server('smtp', 'SMTP'),
+  };
 }

@@ -1,0 +1,5 @@
+export interface CalendarProps {
+  label: string;
+  value: Date;
+  onChange: (value: Date) => void;
+}

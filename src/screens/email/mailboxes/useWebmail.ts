@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useOnline } from '@/hooks/useOnline';
+import { t } from '@/i18n';
+
+import { useFeatures } from '../useFeatures';
+
+/** The props of a button that opens webmail, or null where the host has it switched off. */
+export function useWebmail(email: string) {
+  const navigation = useNavigation();
+  const disabled = !useOnline();
+  if (!useFeatures()('webmail')) return null;
+  return {
+    icon: 'open-outline' as const,
+    label: t('mailboxes.openWebmail'),
+    disabled,
+    onPress: () =>
+      navigation.navigate('Browser', { title: t('mailboxes.webmail'), webmail: email }),
+  };
+}

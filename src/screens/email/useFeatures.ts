@@ -1,0 +1,8 @@
+import { useServerQuery } from '@/hooks/useServerQuery';
+import { featuresQuery } from '@/stores/accountQueries';
+
+/** Tells whether the host allows a feature. Only an explicit "off" counts against it. */
+export function useFeatures() {
+  const features = useServerQuery(featuresQuery).data;
+  return (name: string) => features?.[name] !== false;
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { readMailTarget, type MailFilter, type MailTarget } from '@/domain/mailTarget';
+
+import { uapi } from './call';
+import type { PanelClient } from './client';
+import { text } from './values';
+
+const ruleRow = z.object({ part: text, match: text, val: text, opt: text });
+const actionRow = z.object({ action: text, dest: text });
+const filterRows = z.array(
+  z.object({
+    filtername: text,
+    enabled: text,
+    rules: z.array(ruleRow).default([]),
+    actions: z.array(actionRow).default([]),
+  }),
+);
+
+function describeRule({ part, match, val, opt }: z.infer<typeof ruleRow>, isLast: boolean) {
+  const subject = part.replace(/\$(header_|h_|message_)?|:|foranyaddress /g, '');
+  return [subject, match, val && `"${val}"`, !isLast && opt].filter(Boolean).join(' ');
+}
+
+function targetsOf({ action, dest }: z.infer<typeof actionRow>): MailTarget[] {
+  if (action === 'finish') return [];
+  if (action === 'fail') return [{ kind: action, text: dest }];
+  const target = readMailTarget(dest);
+  if (action === 'pipe') return [{ ...target, kind: action }];
+  return [action === 'save' && target.kind !== 'blackhole' ? { ...target, kind: 'file' } : target];
+}
+
+export async function listMailFilters(panel: PanelClient, email: string): Promise<MailFilter[]> {
+  const rows = await panel.read(uapi('Email::list_filters', { account: email }), filterRows);
+  return rows.map(({ filtername, enabled, rules, actions }) => ({
+    name: filtername,
+    enabled: enabled !== '0',
+    condition: rules.map((rule, index) => describeRule(rule, index === rules.length - 1)).join(' '),
+    targets: actions.flatMap(targetsOf),
+  }));
+}
+
+export const deleteMailFilter = (panel: PanelClient, email: string, name: string) =>
+  panel.write(uapi('Email::delete_filter', { account: email, filtername: name }));
