@@ -33,7 +33,9 @@ export function createLocators(page: Page, language: () => Language) {
   const field = (label: Name) =>
     front
       .getByLabel(exactly(label))
-      .and(page.locator(':is(input, textarea, [contenteditable]):not([inert] *):visible'));
+      .and(
+        page.locator(':is(input, textarea, [contenteditable]):not([aria-hidden="true"] *):visible'),
+      );
 
   return {
     role,
