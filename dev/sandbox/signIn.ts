@@ -89,7 +89,10 @@ export function createSignIn(accounts: SandboxAccount[], { host }: Faults) {
       const cookie = `cpsession=${account.username}%3a${randomUUID()}`;
       sessions.set(token, { account, cookie, awaitsCode: Boolean(host.twoFactor) && !code });
       const redirect = token + destination.replace(/^\/?/, '/');
-      const headers = { 'Set-Cookie': `${cookie}; HttpOnly; Path=/; Secure; SameSite=None` };
+      // The preview shows pages in a frame, where browsers keep only partitioned cookies.
+      const headers = {
+        'Set-Cookie': `${cookie}; HttpOnly; Path=/; Secure; SameSite=None; Partitioned`,
+      };
       return wantsJson
         ? json(200, { status: 1, security_token: token, redirect }, headers)
         : html(302, '', { ...headers, Location: redirect });

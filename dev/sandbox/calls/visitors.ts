@@ -48,7 +48,7 @@ export function dayOfVisits(count: number) {
       method: 'GET',
       url,
       status: url?.endsWith('.pdf') ? '404' : 200,
-      referer: n % 3 ? '-' : 'https://search.example/',
+      referer: n % 2 ? '-' : 'https://search.example/',
       agent: AGENTS[n % AGENTS.length],
     };
     if (n % 9 !== 8) return guest;

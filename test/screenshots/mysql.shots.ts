@@ -1,0 +1,71 @@
+import { test } from './support/fixtures';
+
+test('databases and privileges', async ({ app, shot, sandbox }) => {
+  await app.open('bakery');
+  await app.section('MySQL');
+  await app.row('bakery_shop').waitFor();
+  await shot('01-databases');
+  await app.press('bakery_staging');
+  await shot('02-database');
+  await app.press('bakery_wp');
+  await app.role('checkbox', 'SELECT').waitFor();
+  await shot('03-privileges');
+  await app.press('All privileges');
+  await app.press('All privileges');
+  await app.press('Revoke access');
+  await shot('04-revoke');
+  await app.press('Revoke access');
+  await app.press('Delete database');
+  sandbox.refuse('Mysql::delete_database', 'The database is being backed up.');
+  await app.press('Delete');
+  await app.role('alert').waitFor();
+  await shot('05-delete-refused');
+  await app.press('Cancel');
+  await app.press('Back');
+  await app.press(/bakery_wholesale/);
+  await shot('06-long-name-no-users');
+  await app.press('Add a user');
+  await app.row('New user').waitFor();
+  await shot('07-pick-user');
+  await app.press('New user');
+  await app.press('Create user');
+  await shot('08-new-user-errors');
+});
+
+test('users and hosts', async ({ app, shot }) => {
+  await app.open('bakery');
+  await app.section('MySQL');
+  await app.press('Users');
+  await app.row('bakery_wp').waitFor();
+  await shot('09-users');
+  await app.press('bakery_wp');
+  await shot('10-user');
+  await app.press('Back');
+  await app.press('Remote Hosts');
+  await app.press('Add host');
+  await app.fill('IP address or host name', '%');
+  await shot('11-new-host');
+  await app.press('Allow access');
+  await app.button('Delete %').waitFor();
+  await app.setOffline(true);
+  await shot('12-hosts-offline');
+});
+
+test('nothing yet, loading and failed', async ({ app, shot, sandbox }) => {
+  await app.open('fresh');
+  await app.section('MySQL');
+  await app.heading('No databases yet').waitFor();
+  await shot('13-empty');
+  await app.press('New database');
+  await app.fill('Name', 'blog');
+  await shot('14-new-database');
+  await app.press('Back');
+  await app.press('Discard');
+  const held = sandbox.hold('Mysql::list_users');
+  sandbox.refuse('Mysql::list_users', 'The MySQL server is offline.');
+  await app.press('Users');
+  await shot('15-loading');
+  held.release();
+  await app.button('Try again').waitFor();
+  await shot('16-failed');
+});
