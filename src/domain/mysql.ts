@@ -30,12 +30,18 @@ export interface DbNaming {
   longest: Record<DbKind, number>;
 }
 
-export const withoutPrefix = (name: string, { prefix }: DbNaming) =>
+const withoutPrefix = (name: string, { prefix }: DbNaming) =>
   name.toLowerCase().startsWith(prefix.toLowerCase()) ? name.slice(prefix.length) : name;
+
+const roomFor = (kind: DbKind, { longest, prefix }: DbNaming) => longest[kind] - prefix.length;
+
+/** A name for a database's first user, as it would be typed after the prefix. */
+export const suggestUserName = (database: string, naming: DbNaming) =>
+  withoutPrefix(database, naming).slice(0, roomFor('user', naming));
 
 /** Gives the whole name, whether or not its prefix was typed too. */
 function dbName(kind: DbKind, naming: DbNaming) {
-  const room = naming.longest[kind] - naming.prefix.length;
+  const room = roomFor(kind, naming);
   return requiredText
     .transform((typed) => withoutPrefix(typed, naming))
     .pipe(

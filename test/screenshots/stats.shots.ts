@@ -16,7 +16,7 @@ test('visitors', async ({ app, shot, sandbox }) => {
   await app.press('Close');
   await app.press('Latest visitors');
   await shot('04-visitors');
-  await app.fill('Search', 'wholemeal 2001 search.example');
+  await app.fill('Search', 'wholemeal 2001:db8');
   await app
     .row(/\/blog/)
     .first()

@@ -104,7 +104,9 @@ export default defineModule({
       const links = [...mysql(account).databases.keys()].map(
         (name) => `<li><a href="?db=${encodeURIComponent(name)}">${escapeHtml(name)}</a>`,
       );
-      const content = chosen ? `<p>Tables of ${escapeHtml(chosen)}` : `<ul>${links.join('')}</ul>`;
+      const content = chosen
+        ? `<p>Tables of ${escapeHtml(chosen)}`
+        : `<ul style="overflow-wrap: anywhere">${links.join('')}</ul>`;
       return htmlPage('Sandbox phpMyAdmin', content);
     },
   },

@@ -42,7 +42,7 @@ export function dayOfVisits(count: number) {
     const guest = {
       ip:
         n % 11 === 5
-          ? '2001:db8:85a3:8d3:1319:8a2e:370:7348'
+          ? '2001:db8:4c1f:9a20:51d7:be03:6e48:a9f2'
           : `198.51.100.${favour(count / 14, 2) % 250}`,
       timestamp: String(now - Math.round(hoursAgo * HOUR)),
       method: 'GET',

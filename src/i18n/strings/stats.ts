@@ -19,7 +19,8 @@ export const stats = defineStrings({
       partial: 'Some visits are missing',
       empty: {
         title: 'No recent visitors',
-        message: 'The server starts this log afresh about once a day.',
+        message:
+          'Each request to this site shows here. The server clears the list about once a day.',
       },
     },
     errors: {
@@ -74,7 +75,8 @@ export const stats = defineStrings({
       partial: 'Faltan algunas visitas',
       empty: {
         title: 'No hay visitas recientes',
-        message: 'El servidor reinicia este registro más o menos una vez al día.',
+        message:
+          'Aquí aparece cada solicitud a este sitio. El servidor vacía la lista más o menos una vez al día.',
       },
     },
     errors: {

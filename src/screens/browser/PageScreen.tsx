@@ -40,6 +40,7 @@ export function PageScreen({ title, opening, visit, onRefused, onRestart }: Prop
   const [refused, setRefused] = useState(false);
 
   const host = hostOf(page.url);
+  const atLogin = visit.form !== undefined && page.url === visit.url;
   const canGoBack = page.canGoBack && !page.failed;
   const goBack = () => view.current?.goBack();
   useAndroidBack(goBack, canGoBack);
@@ -71,6 +72,7 @@ export function PageScreen({ title, opening, visit, onRefused, onRestart }: Prop
       <IconButton
         icon="refresh"
         label={t('browser.reload')}
+        disabled={atLogin && !refused}
         onPress={() => view.current?.load(page.url)}
       />
       {canGoBack ? (
@@ -94,7 +96,7 @@ export function PageScreen({ title, opening, visit, onRefused, onRestart }: Prop
       onBack={canGoBack ? goBack : undefined}
       actions={!page.failed && actions}
     >
-      {refused && page.url === visit.url && (
+      {refused && atLogin && (
         <View style={styles.banner}>
           <Banner tone="warning" message={t('browser.refused')} />
         </View>

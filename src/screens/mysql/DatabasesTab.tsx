@@ -14,9 +14,10 @@ const wordsOf = ({ name, users }: Database) => [name, ...users].join(' ');
 
 export function DatabasesTab() {
   const navigation = useNavigation();
+  const databases = useServerQuery(databasesQuery);
   return (
     <QueryList
-      query={useServerQuery(databasesQuery)}
+      query={databases}
       keyOf={({ name }) => name}
       renderRow={({ name, sizeBytes, users }) => (
         <Row
@@ -28,7 +29,7 @@ export function DatabasesTab() {
         />
       )}
       searchText={wordsOf}
-      header={<PhpMyAdminButton />}
+      header={!!databases.data?.length && <PhpMyAdminButton />}
       empty={{
         icon: 'server-outline',
         title: t('mysql.databases.empty.title'),

@@ -3,7 +3,7 @@ import { PasswordField } from '@/components/form/PasswordField';
 import { TextField } from '@/components/form/TextField';
 import { AwaitData } from '@/components/screen/AwaitData';
 import type { ScreenProps } from '@/components/screen/routes';
-import { newDbUserForm, withoutPrefix, type DbNaming } from '@/domain/mysql';
+import { newDbUserForm, suggestUserName, type DbNaming } from '@/domain/mysql';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
@@ -26,7 +26,7 @@ function NewDbUserForm({ navigation, route, naming }: Props & { naming: DbNaming
   const database = route.params?.database;
   const form = useAppForm({
     schema: newDbUserForm(naming),
-    initial: { name: withoutPrefix(database ?? '', naming), password: '' },
+    initial: { name: suggestUserName(database ?? '', naming), password: '' },
     save: ({ name, password }) => addUser(name, password),
     fieldFor: { weakPassword: 'password' },
     onSaved(_, { name }) {

@@ -79,7 +79,9 @@ function PrivilegesForm({ navigation, route: { params: pair }, held }: Props & {
       submitLabel={t(revokes ? 'mysql.privileges.revoke' : 'common.save')}
     >
       <View style={styles.page}>
-        <Text color="muted">{t('mysql.privileges.about', pair)}</Text>
+        <Text color="muted">
+          {t('mysql.privileges.about', pair)} {held.length > 0 && t('mysql.privileges.howToRevoke')}
+        </Text>
         {fieldState.error && <Banner tone="danger" message={fieldState.error.message} />}
         <Row
           checked={ticked.includes(ALL_PRIVILEGES)}

@@ -24,6 +24,7 @@ export function SiteErrorRow({ error, home, docRoot }: Props) {
   const navigation = useNavigation();
   const { message, text, time, count, serious } = error;
   const culprit = findCulprit(message, home, docRoot);
+  const headline = culprit?.problem ?? message;
   const when = [time && formatMoment(time), count > 1 && t('stats.errors.times', { count })]
     .filter(Boolean)
     .join(' · ');
@@ -61,7 +62,7 @@ export function SiteErrorRow({ error, home, docRoot }: Props) {
       icon={serious ? 'alert-circle-outline' : 'warning-outline'}
       tone={serious ? 'danger' : 'warning'}
       lines={3}
-      title={culprit?.problem ?? message}
+      title={home ? headline.replaceAll(`${home}/`, '') : headline}
       detail={when}
       onPress={open?.onPress ?? showEntry}
       onMore={showEntry}

@@ -26,7 +26,7 @@ export function SiteErrorsScreen({ route }: ScreenProps<'SiteErrors'>) {
     <SiteScreen title={t('stats.errors.title')} domain={route.params?.domain}>
       {(site, picker) => (
         <>
-          {picker && <View style={styles.picker}>{picker}</View>}
+          {picker && !route.params && <View style={styles.picker}>{picker}</View>}
           <ErrorList site={site} />
         </>
       )}
