@@ -26,13 +26,25 @@ interface Props<T> extends Omit<ListProps<T>, 'items' | 'whenEmpty' | 'onRefresh
   arrange?: (items: readonly T[]) => readonly T[];
   /** Pills that stay under the search field. */
   filters?: ReactNode;
+  /** Sums up the whole list in the header's place, and makes way for a search's results. */
+  overview?: ReactNode;
   add?: AddAction;
 }
 
 /** A list from the server: loading, empty, failed, offline, search, pull to refresh and its add button. */
 export function QueryList<T>(props: Props<T>) {
-  const { query, empty, searchText, searchPlaceholder, arrange, filters, add, viewKey, ...list } =
-    props;
+  const {
+    query,
+    empty,
+    searchText,
+    searchPlaceholder,
+    arrange,
+    filters,
+    add,
+    viewKey,
+    overview,
+    ...list
+  } = props;
   const [typed, setTyped] = useState('');
   const { data } = query;
   const search = useMemo(() => {
@@ -61,6 +73,7 @@ export function QueryList<T>(props: Props<T>) {
       </View>
       <List
         {...list}
+        header={(typed === '' && overview) || list.header}
         items={shown}
         viewKey={`${viewKey}/${typed}`}
         onRefresh={query.refetch}

@@ -20,7 +20,7 @@ export interface Loadable<T> {
   refetch: () => Promise<unknown>;
 }
 
-function nextStep({ error, refetch }: Loadable<unknown>) {
+export function nextStep({ error, refetch }: Loadable<unknown>) {
   const question = error?.detail.question;
   return question
     ? { label: t('certificate.review'), onPress: () => reviewCertificate(question) }

@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { QueryList } from '@/components/QueryList';
 import type { ScreenProps } from '@/components/screen/routes';
-import type { Loadable } from '@/components/state/QueryState';
+import { nextStep, type Loadable } from '@/components/state/QueryState';
 import type { Domain } from '@/domain/domain';
 import { groupErrors, type LogEntry, type SiteError } from '@/domain/siteError';
 import { useAccountInfo } from '@/hooks/useAccountInfo';
 import { useOnline } from '@/hooks/useOnline';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
-import { reviewCertificate } from '@/stores/certificateReview';
 import { GUTTER } from '@/theme';
 
 import { phpErrorsQuery, serverErrorsQuery } from './queries';
@@ -77,7 +76,7 @@ function ErrorList({ site }: { site: Domain }) {
 }
 
 function LogState({ source, log }: { source: 'server' | 'php'; log: Loadable<LogEntry[]> }) {
-  const { data, error, refetch } = log;
+  const { data, error } = log;
   if (!useOnline()) return null;
   if (!error) {
     return (
@@ -90,13 +89,12 @@ function LogState({ source, log }: { source: 'server' | 'php'; log: Loadable<Log
       )
     );
   }
-  const { question } = error.detail;
   return (
     <Banner
       tone="warning"
       title={t(`stats.errors.${source}.failed`)}
       message={error.message}
-      onPress={question ? () => reviewCertificate(question) : refetch}
+      onPress={nextStep(log).onPress}
     />
   );
 }

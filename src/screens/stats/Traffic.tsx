@@ -18,6 +18,11 @@ export const noVisitors = (): NoticeProps => ({
   message: t('stats.visitors.empty.message'),
 });
 
+export const MissingVisits = ({ missing }: Pick<LatestVisitors, 'missing'>) =>
+  missing && (
+    <Banner tone="warning" title={t('stats.visitors.partial')} message={missing.message} />
+  );
+
 export function Traffic({ visitors, missing }: LatestVisitors) {
   const { addresses, bars } = useMemo(
     () => ({
@@ -38,9 +43,7 @@ export function Traffic({ visitors, missing }: LatestVisitors) {
         </Text>
       </View>
       <BarChart bars={bars} unit={formatNumber} tone={useOnline() ? 'accent' : 'neutral'} />
-      {missing && (
-        <Banner tone="warning" title={t('stats.visitors.partial')} message={missing.message} />
-      )}
+      <MissingVisits missing={missing} />
     </Card>
   );
 }

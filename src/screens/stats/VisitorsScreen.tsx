@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 
 import { useVisitors } from './queries';
 import { SiteScreen } from './SiteScreen';
-import { noVisitors, Traffic } from './Traffic';
+import { MissingVisits, noVisitors, Traffic } from './Traffic';
 import { TallyRow, VisitorRow } from './VisitorRows';
 
 const VIEWS = ['latest', 'addresses', 'pages'] as const;
@@ -59,7 +59,8 @@ function VisitorList({ site }: { site: Domain }) {
           onChange={setView}
         />
       }
-      header={view === 'latest' && !!data?.visitors.length && <Traffic {...data} />}
+      header={data?.missing && <MissingVisits missing={data.missing} />}
+      overview={view === 'latest' && !!data?.visitors.length && <Traffic {...data} />}
       empty={noVisitors()}
     />
   );
