@@ -9,8 +9,10 @@ import { useTask } from '@/hooks/useTask';
 import { formatNumber, t } from '@/i18n';
 import { formatBytes } from '@/i18n/format';
 import type { DeleteReport } from '@/services/files/deletion';
+import type { TreeScan } from '@/services/files/scan';
 import { domainsQuery } from '@/stores/accountQueries';
 import { emptyOnServer } from '@/stores/fileDeletion';
+import { folderQuery } from '@/stores/fileQueries';
 import { usePalette } from '@/theme';
 
 import { Banner } from '../Banner';
@@ -29,6 +31,13 @@ const SITES_NAMED = 3;
 interface Props {
   path: string;
   answer: (report?: DeleteReport) => void;
+}
+
+function contentsOf(usage: TreeScan) {
+  const files = t('space.files', { count: usage.files });
+  const folders = t('space.folders', { count: usage.folders });
+  const contents = usage.folders > 0 ? t('space.empty.holds', { files, folders }) : files;
+  return usage.incomplete ? t('space.empty.atLeast', { contents }) : contents;
 }
 
 /** Counts what a folder holds, asks for its name, and then shows the deleting. */
@@ -54,7 +63,10 @@ export function EmptyFolderSheet({ path, answer }: Props) {
 
   const usage = scan.data;
   const items = usage ? usage.files + usage.folders : 0;
-  const isEmpty = items === 0 && !scan.running && !usage?.incomplete;
+  // A scan counts no links, so only the listing can tell that nothing is there.
+  const seemsEmpty = usage !== undefined && items === 0;
+  const listing = useServerQuery(folderQuery(path), { enabled: seemsEmpty, staleTime: 0 });
+  const isEmpty = seemsEmpty && !listing.data?.files.length;
   const isNamed = typed.trim().normalize() === name.trim().normalize();
   const close = () => !emptying.busy && answer();
 
@@ -79,7 +91,7 @@ export function EmptyFolderSheet({ path, answer }: Props) {
 
   return (
     <Sheet
-      title={t('space.empty.title', { name })}
+      title={t(emptying.busy ? 'space.empty.deleting' : 'space.empty.title', { name })}
       subtitle={showPath(path)}
       onClose={close}
       footer={usage && !isEmpty && footer}
@@ -96,18 +108,18 @@ export function EmptyFolderSheet({ path, answer }: Props) {
             <View style={styles.figures}>
               <View style={styles.texts}>
                 <Text variant="figure">{formatBytes(usage.bytes)}</Text>
-                <Text color="muted">
-                  {t(usage.incomplete ? 'space.empty.holdsAtLeast' : 'space.empty.holds', {
-                    files: t('space.files', { count: usage.files }),
-                    folders: t('space.folders', { count: usage.folders }),
-                  })}
-                </Text>
+                <Text color="muted">{contentsOf(usage)}</Text>
               </View>
               {scan.running && (
-                <ActivityIndicator aria-label={t('space.empty.counting')} color={spinnerColor} />
+                <ActivityIndicator
+                  accessibilityLabel={t('space.empty.counting')}
+                  color={spinnerColor}
+                />
               )}
             </View>
-            {emptying.busy && <Meter share={deleted / items} label={t('space.empty.deleting')} />}
+            {emptying.busy && (
+              <Meter share={deleted / items} label={t('space.empty.deleting', { name })} />
+            )}
             <Text variant="detail" color="muted">
               {emptying.busy
                 ? t('space.empty.progress', {

@@ -21,6 +21,12 @@ export const editor = defineStrings({
     findPrevious: 'Previous match',
     match: '%{current} of %{total}',
     found: '%{total} found',
+    spoken: {
+      match: 'Match',
+      onLine: 'on line',
+      control: 'Hidden character',
+      deleted: 'Selection deleted',
+    },
     undoSave: {
       action: 'Undo last save',
       title: 'Undo the last save?',
@@ -66,6 +72,12 @@ export const editor = defineStrings({
     findPrevious: 'Resultado anterior',
     match: '%{current} de %{total}',
     found: '%{total} en total',
+    spoken: {
+      match: 'Resultado',
+      onLine: 'en la línea',
+      control: 'Carácter oculto',
+      deleted: 'Selección eliminada',
+    },
     undoSave: {
       action: 'Deshacer el último guardado',
       title: '¿Deshacer el último guardado?',

@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Loading } from '@/components/state/Loading';
 import type { TextEdit } from '@/domain/textEdit';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { t } from '@/i18n';
 import { useOverlays } from '@/stores/overlays';
 import { textVariants, themedStyles, usePalette } from '@/theme';
 
@@ -19,6 +20,13 @@ const CodeView = lazy(() => import('./code/CodeView'));
 
 // Expo ties a ref to its first web view for good, so a new view needs a new ref.
 const newWebView = (id: number) => ({ id, handle: createRef<DOMImperativeFactory>() });
+
+const phrases = () => ({
+  'current match': t('editor.spoken.match'),
+  'on line': t('editor.spoken.onLine'),
+  'Control character': t('editor.spoken.control'),
+  'Selection deleted': t('editor.spoken.deleted'),
+});
 
 interface Props {
   name: string;
@@ -69,7 +77,13 @@ export function EditorPane({ name, draft, line, onEdits, children }: Props) {
             fontSize={textVariants.body.fontSize * scale}
             find={find ?? ''}
             read={async () =>
-              draft && { name, text: draft.text, line: status?.line ?? line, readOnly }
+              draft && {
+                name,
+                text: draft.text,
+                line: status?.line ?? line,
+                readOnly,
+                phrases: phrases(),
+              }
             }
             onStatus={setStatus}
             dom={{

@@ -23,7 +23,7 @@ import { Unopened } from './Unopened';
 import { useTextFile } from './useTextFile';
 
 export function TextFileScreen(props: ScreenProps<'TextFile'>) {
-  // Two quick taps in a list change this screen's path rather than opening a second one.
+  // Navigating here twice changes the path in place, and one file's text must not pass to another.
   return <TextFile key={props.route.params.path} {...props} />;
 }
 

@@ -10,6 +10,7 @@ import { showActions } from '@/components/overlay/showActions';
 import { Pills } from '@/components/Pills';
 import { Body } from '@/components/screen/Body';
 import { Footer } from '@/components/screen/Footer';
+import type { HeaderProps } from '@/components/screen/Header';
 import type { ScreenProps } from '@/components/screen/routes';
 import { Screen } from '@/components/screen/Screen';
 import { Notice } from '@/components/state/Notice';
@@ -19,41 +20,42 @@ import { HOME, showName, showPath } from '@/domain/remotePath';
 import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 import { formatBytes } from '@/i18n/format';
+import type { Scan } from '@/stores/scans';
 
 import { RankedRow } from './RankedRow';
-import { keepPlaces, rank, RANKINGS, type Ranked, type Ranking } from './ranking';
+import { RANKINGS, type Ranked } from './ranking';
 import { SpaceSummary } from './SpaceSummary';
 import { useQuotaBanner } from './useQuotaBanner';
+import { useRankedRows } from './useRankedRows';
 
 const SCAN_KEPT_MS = 60_000;
+
+function noteOn({ stopped, incomplete }: Scan, running: boolean): HeaderProps['note'] {
+  if (running) return { text: t('space.scan.running') };
+  if (!stopped && !incomplete) return undefined;
+  const text = t(stopped ? 'space.scan.stopped' : 'space.scan.incomplete');
+  return { text, icon: 'warning', tone: 'warning' };
+}
 
 export function FreeUpSpaceScreen({ navigation }: ScreenProps<'FreeUpSpace'>) {
   const online = useOnline();
   const quotaBanner = useQuotaBanner();
   const scan = useTreeScan(HOME, { keptMs: SCAN_KEPT_MS });
-  const [ranking, setRanking] = useState<Ranking>('largestFiles');
+  const list = useRankedRows(scan.data, scan.running);
+  const { rows, ranking } = list;
   const [ticked, setTicked] = useState<string[]>([]);
-  const [held, setHeld] = useState<Ranked[]>([]);
-
-  const latest = scan.data ? rank(scan.data, ranking) : [];
-  const rows = keepPlaces(held, latest);
-  const isOutOfOrder = latest.some(({ amount }, at) => amount !== rows[at]?.amount);
   const most = Math.max(...rows.map(({ amount }) => amount));
   const chosen = rows.flatMap(({ file }) => (file && ticked.includes(file.path) ? file : []));
 
-  // From the first touch on a row, what the scan finds goes below, so no row moves under a finger.
-  const holdRows = () => void (scan.running && setHeld(rows));
-  const releaseRows = () => setHeld([]);
-
   async function scanAgain() {
-    releaseRows();
+    list.release();
     setTicked([]);
     void scan.refetch();
   }
 
   async function deleteChosen() {
     if ((await confirmDeleteFiles(chosen)).length === 0) return;
-    releaseRows();
+    list.release();
     setTicked([]);
   }
 
@@ -66,12 +68,12 @@ export function FreeUpSpaceScreen({ navigation }: ScreenProps<'FreeUpSpace'>) {
   }
 
   function choose({ path, file }: Ranked) {
-    holdRows();
+    list.hold();
     if (file) {
       const others = ticked.filter((other) => other !== path);
       return setTicked(ticked.includes(path) ? others : [...others, path]);
     }
-    releaseRows();
+    list.release();
     if (path === MAIL_FOLDER) return cleanUpMail();
     const open = () => navigation.navigate('Files', { path });
     const empty = () => confirmEmptyFolder({ path });
@@ -111,13 +113,13 @@ export function FreeUpSpaceScreen({ navigation }: ScreenProps<'FreeUpSpace'>) {
     );
   }
   return (
-    <Screen title={t('space.title')} actions={action}>
+    <Screen title={t('space.title')} note={noteOn(scan.data, scan.running)} actions={action}>
       <View style={styles.fill}>
         <List
           items={rows}
           keyOf={({ path }) => path}
           renderRow={(row) => (
-            <View onStartShouldSetResponderCapture={() => holdRows() ?? false}>
+            <View onStartShouldSetResponderCapture={() => list.hold() ?? false}>
               <RankedRow
                 {...{ row, ranking, most }}
                 checked={ticked.includes(row.path)}
@@ -125,6 +127,7 @@ export function FreeUpSpaceScreen({ navigation }: ScreenProps<'FreeUpSpace'>) {
               />
             </View>
           )}
+          viewKey={list.viewKey}
           onRefresh={scanAgain}
           header={
             <>
@@ -136,10 +139,7 @@ export function FreeUpSpaceScreen({ navigation }: ScreenProps<'FreeUpSpace'>) {
                 label={t('space.rankBy')}
                 options={RANKINGS.map((value) => ({ value, label: t(`space.rankings.${value}`) }))}
                 value={ranking}
-                onChange={(value) => {
-                  releaseRows();
-                  setRanking(value);
-                }}
+                onChange={list.rankBy}
               />
             </>
           }
@@ -158,14 +158,14 @@ export function FreeUpSpaceScreen({ navigation }: ScreenProps<'FreeUpSpace'>) {
           }
         />
       </View>
-      {(isOutOfOrder || chosen.length > 0) && (
+      {(list.isOutOfOrder || chosen.length > 0) && (
         <Footer>
-          {isOutOfOrder && (
+          {list.isOutOfOrder && (
             <Button
               variant="tinted"
               icon="arrow-up"
               label={t('space.sortAgain')}
-              onPress={releaseRows}
+              onPress={list.sortAgain}
             />
           )}
           {chosen.length > 0 && (

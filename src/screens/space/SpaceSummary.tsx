@@ -18,10 +18,7 @@ const TONES: Record<SpaceUse, Tone> = {
   other: 'neutral',
 };
 
-function stageOf({ stopped, incomplete }: Scan) {
-  if (stopped) return 'stopped';
-  return incomplete ? 'incomplete' : 'done';
-}
+const THINNEST_SHARE = 0.005;
 
 /** What fills the account. Every line is always there, so nothing below moves as the scan runs. */
 export function SpaceSummary({ scan, running }: { scan: Scan; running: boolean }) {
@@ -29,34 +26,29 @@ export function SpaceSummary({ scan, running }: { scan: Scan; running: boolean }
   const { tones } = usePalette();
   const bytes = bytesByUse(scan, useServerQuery(domainsQuery).data);
   const colorOf = (use: SpaceUse) => ({ backgroundColor: tones[TONES[use]].hue });
-  const stage = running ? 'running' : stageOf(scan);
-  const isPartial = stage === 'stopped' || stage === 'incomplete';
 
   return (
     <Card>
       <View aria-hidden style={[styles.bar, scan.bytes === 0 && styles.track]}>
-        {SPACE_USES.filter((use) => bytes[use] > 0).map((use) => (
+        {SPACE_USES.filter((use) => bytes[use] > scan.bytes * THINNEST_SHARE).map((use) => (
           <View key={use} style={[styles.part, colorOf(use), { flexGrow: bytes[use] }]} />
         ))}
       </View>
       <View style={styles.legend}>
         {SPACE_USES.map((use) => (
-          <View key={use} accessible style={[styles.line, styles.entry]}>
+          <View key={use} accessible style={styles.entry}>
             <View style={[styles.dot, colorOf(use)]} />
             <Text variant="detail" numberOfLines={1}>
               {t(`space.uses.${use}`, { size: formatBytes(bytes[use]) })}
             </Text>
           </View>
         ))}
-      </View>
-      <View style={[styles.line, styles.stage]}>
-        {running && <ActivityIndicator aria-hidden color={tones.accent.text} />}
-        <Text variant="detail" color={isPartial ? 'warning' : 'muted'} numberOfLines={1}>
-          {t(`space.scan.${stage}`, {
-            files: t('space.files', { count: scan.files }),
-            size: formatBytes(scan.bytes),
-          })}
-        </Text>
+        <View style={styles.entry}>
+          <Text variant="detail" color="muted" numberOfLines={1}>
+            {t('space.files', { count: scan.files })}
+          </Text>
+          {running && <ActivityIndicator aria-hidden color={tones.accent.text} />}
+        </View>
       </View>
     </Card>
   );
@@ -66,9 +58,7 @@ const useStyles = themedStyles((palette) => ({
   bar: { height: 14, flexDirection: 'row', gap: 2, borderRadius: 7, overflow: 'hidden' },
   track: { backgroundColor: palette.divider },
   part: { minWidth: 3 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  entry: { width: '50%' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
+  entry: { width: '50%', minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  stage: { minHeight: 32, paddingTop: 10, borderTopWidth: 1, borderTopColor: palette.hairline },
 }));

@@ -27,8 +27,3 @@ export function rank(scan: TreeScan, ranking: Ranking): Ranked[] {
     .filter(({ amount }) => amount > 0)
     .sort((a, b) => b.amount - a.amount);
 }
-
-/** The held rows in their places, with their latest figures, and then whatever is new. */
-export const keepPlaces = (held: Ranked[], latest: Ranked[]) => [
-  ...new Map([...held, ...latest].map((row) => [row.path, row])).values(),
-];

@@ -1,4 +1,5 @@
 import {
+  deleteCharBackwardStrict,
   history,
   historyKeymap,
   insertNewlineKeepIndent,
@@ -27,6 +28,8 @@ export interface Opening {
   text: string;
   line: number;
   readOnly: boolean;
+  /** The app's words for those that CodeMirror says to a screen reader. */
+  phrases: Record<string, string>;
 }
 
 export interface EditorStatus {
@@ -55,7 +58,7 @@ const statusOf = (state: EditorState): EditorStatus => ({
  * iOS leaves quotes and dashes alone too.
  */
 export function createEditor(
-  { name, text, line, readOnly }: Opening,
+  { name, text, line, readOnly, phrases }: Opening,
   { parent, look, onEdits, onStatus }: Setting,
 ) {
   const view = new EditorView({
@@ -71,9 +74,14 @@ export function createEditor(
       languageFor(name),
       finding,
       look,
-      // The usual Enter also trims the spaces around the cursor.
-      keymap.of([{ key: 'Enter', run: insertNewlineKeepIndent, shift: insertNewlineKeepIndent }]),
-      keymap.of([...standardKeymap, ...historyKeymap]),
+      keymap.of([
+        // The usual Enter and Backspace also take away spaces around the cursor.
+        { key: 'Enter', run: insertNewlineKeepIndent, shift: insertNewlineKeepIndent },
+        { key: 'Backspace', run: deleteCharBackwardStrict, shift: deleteCharBackwardStrict },
+        ...standardKeymap,
+        ...historyKeymap,
+      ]),
+      EditorState.phrases.of(phrases),
       EditorState.readOnly.of(readOnly),
       EditorState.changeFilter.of(() => !readOnly),
       EditorView.editable.of(!readOnly),

@@ -19,6 +19,7 @@ export function lookOf({ isDark, fontSize, wrap }: Look) {
       '&.cm-focused': { outline: 'none' },
       '.cm-scroller': {
         fontFamily: 'Menlo, monospace',
+        fontVariantLigatures: 'none',
         lineHeight: '1.6',
         colorScheme: isDark ? 'dark' : 'light',
         overscrollBehavior: 'contain',
@@ -35,7 +36,11 @@ export function lookOf({ isDark, fontSize, wrap }: Look) {
       '.cm-activeLineGutter': { color: accent.text, backgroundColor: accent.tint },
       '.cm-specialChar': { color: danger.text },
       '.cm-panels': { display: 'none' },
-      '.cm-searchMatch': { backgroundColor: warning.tint, borderRadius: '2px' },
+      '.cm-searchMatch': {
+        backgroundColor: warning.tint,
+        borderRadius: '2px',
+        outline: `1px solid ${warning.hue}`,
+      },
       '.cm-searchMatch, .cm-searchMatch *': { color: ink },
       '.cm-searchMatch-selected': { outline: `2px solid ${warning.hue}` },
     },
