@@ -65,6 +65,18 @@ export function successorOf(record: DnsRecord, before: Zone, now: Zone): DnsReco
   return added.length === 1 ? added[0] : undefined;
 }
 
+/** An edit of `original`, made to its successor: what the owner left alone stays as it is now. */
+export function carryOver(
+  edited: RecordContent,
+  original: RecordContent,
+  successor: RecordContent,
+): RecordContent {
+  const latest = <Field extends keyof RecordContent>(field: Field) =>
+    (edited[field] === original[field] ? successor : edited)[field];
+  if (edited.type !== original.type) return edited;
+  return { ...edited, ttl: latest('ttl'), value: latest('value'), priority: latest('priority') };
+}
+
 /** Refuses a new duplicate or CNAME clash. One that was there already does not block an edit. */
 export function checkFits(zone: Zone, content: RecordContent, replaced?: DnsRecord) {
   const name = readableName(content.name);
@@ -92,3 +104,11 @@ export function inReadingOrder({ name: zone, records }: Zone): DnsRecord[] {
 
 export const readableValue = ({ type, value }: RecordContent) =>
   type === 'TXT' ? value : readableName(value);
+
+/** With an MX's priority before it. */
+export const valueLine = (record: RecordContent) =>
+  `${record.priority ?? ''} ${readableValue(record)}`.trim();
+
+/** `www` for `www.example.com`. The zone's own name stays whole. */
+export const shortName = ({ name }: RecordContent, zone: string) =>
+  readableName(toZoneName(name, zone).replace(/\.$/, ''));

@@ -25,13 +25,19 @@ export function readableName(name: string): string {
   }
 }
 
-export const domainOption = (name: string) => ({ value: name, label: readableName(name) });
+export const domainOptions = (names: readonly string[]) =>
+  names
+    .filter((name) => !isWildcard(name))
+    .map((name) => ({ value: name, label: readableName(name) }));
 
 /** True for the domain itself too. */
 export const isUnder = (name: string, domain: string) => `.${name}`.endsWith(`.${domain}`);
 
 /** `shop` for `shop.example.com` under `example.com`; '' for the domain itself. */
 export const partBefore = (name: string, domain: string) => name.slice(0, -domain.length - 1);
+
+/** `*.example.com` catches other names, and is no address itself. */
+export const isWildcard = (name: string) => name.startsWith('*.');
 
 /** A subdomain has no zone of its own. */
 export const zoneNames = (domains: readonly Domain[]) =>

@@ -95,11 +95,11 @@ test('lines that shift under an open form or dialog harm no other record', async
   );
   await app.fill('Value', '192.0.2.50');
   await app.press('Save');
-  await expect(app.row('ftp.example.com')).toContainText('192.0.2.50');
+  await expect(app.row('ftp')).toContainText('192.0.2.50');
   expect(zone.entries).toEqual(edited);
 
   await choose(app, 'www', 'Delete');
-  await expect(app.heading('Delete CNAME record www.example.com?')).toBeVisible();
+  await expect(app.heading('Delete CNAME record www?')).toBeVisible();
   shiftLines();
   const others = zone.entries.filter(({ dname }) => dname !== 'www');
   await app.press('Delete');
@@ -107,19 +107,21 @@ test('lines that shift under an open form or dialog harm no other record', async
   expect(zone.entries).toEqual(others);
 });
 
-test('a record that changed meanwhile is replaced only after asking', async ({ app }) => {
+test('a record that changed meanwhile is edited only after asking, and keeps its new value', async ({
+  app,
+}) => {
   await choose(app, 'ftp', 'Edit');
   stored('ftp')[0].data = ['198.51.100.1'];
   shiftLines();
-  await app.fill('Value', '192.0.2.50');
+  await app.fill('TTL', '300');
   await app.press('Save');
   await expect(app.heading('This record changed meanwhile')).toBeVisible();
   await app.press('Cancel');
   expect(stored('ftp')).toEqual([entry('ftp', 'A', '198.51.100.1')]);
 
   await app.press('Save');
-  await app.press('Replace');
-  await expect.poll(() => stored('ftp')).toEqual([entry('ftp', 'A', '192.0.2.50')]);
+  await app.press('Apply');
+  await expect.poll(() => stored('ftp')).toMatchObject([{ ttl: 300, data: ['198.51.100.1'] }]);
 });
 
 test('a record that was deleted meanwhile is added again only after asking', async ({ app }) => {
@@ -152,6 +154,20 @@ test('mail routing is offered when the MX moves away, and when it returns', asyn
   await app.press('Save');
   await app.press('Change routing');
   await expect.poll(routing).toBe('local');
+});
+
+test('deleting the last local MX offers routing too, which can be declined', async ({
+  app,
+  sandbox,
+}) => {
+  await app.press('MX');
+  await choose(app, 'example.com', 'Delete');
+  zone.entries.push(entry('example.com.', 'MX', '10', 'mx.example.org.'));
+  shiftLines();
+  await app.press('Delete');
+  await app.press('Leave it');
+  await expect(app.row('example.com')).toHaveText([/10 mx\.example\.org/]);
+  expect(mailRouting(sandbox.accounts.bakery).size).toBe(0);
 });
 
 test('a server without the DNS calls shows its refusal', async ({ app, sandbox }) => {

@@ -5,10 +5,10 @@ import { test } from './support/fixtures';
 test('a zone', async ({ app, shot }) => {
   await app.open('bakery');
   await app.section('DNS');
-  await app.row('_dmarc.example.com').waitFor();
+  await app.row('_dmarc').waitFor();
   await shot('list');
   await app.fill('Search', 'de');
-  await app.press('default._domainkey.example.com');
+  await app.press('default._domainkey');
   await shot('record');
   await app.press('Delete');
   await shot('delete');
@@ -43,9 +43,9 @@ test('moving mail', async ({ app, sandbox, shot }) => {
   zone.entries.find(({ type }) => type === 'MX').ttl = 300;
   zone.serial++;
   await app.press('Save');
-  await app.button('Replace').waitFor();
+  await app.button('Apply').waitFor();
   await shot('changed meanwhile');
-  await app.press('Replace');
+  await app.press('Apply');
   await app.button('Change routing').waitFor();
   await shot('routing');
 });

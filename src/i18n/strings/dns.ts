@@ -34,8 +34,8 @@ export const dns = defineStrings({
     },
     changed: {
       title: 'This record changed meanwhile',
-      message: 'The server now has this. Replace it with yours?',
-      confirm: 'Replace',
+      message: 'The server now has this. Apply your changes to it?',
+      confirm: 'Apply',
     },
     gone: {
       title: 'This record is no longer there',
@@ -102,8 +102,8 @@ export const dns = defineStrings({
     },
     changed: {
       title: 'Este registro cambió mientras tanto',
-      message: 'Ahora el servidor tiene esto. ¿Reemplazarlo por el tuyo?',
-      confirm: 'Reemplazar',
+      message: 'Ahora el servidor tiene esto. ¿Aplicarle tus cambios?',
+      confirm: 'Aplicar',
     },
     gone: {
       title: 'Este registro ya no existe',

@@ -64,6 +64,7 @@ export const domains = defineStrings({
       wildcard: 'Wildcard',
       wildcardDetail: 'Also redirect all that starts with this path, keeping the rest.',
       siteRule: 'Site rule',
+      openRules: 'Open .htaccess',
       siteRuleMessage: 'Your site has a rule of its own for this address. Change it in .htaccess.',
       deleteMessage: 'Visitors are no longer sent to %{target}',
       errors: {
@@ -143,6 +144,7 @@ export const domains = defineStrings({
       wildcard: 'Comodín',
       wildcardDetail: 'Redirige también todo lo que empiece por esta ruta, conservando el resto.',
       siteRule: 'Regla del sitio',
+      openRules: 'Abrir .htaccess',
       siteRuleMessage:
         'Tu sitio tiene una regla propia para esta dirección. Cámbiala en .htaccess.',
       deleteMessage: 'Los visitantes ya no irán a %{target}',

@@ -58,7 +58,7 @@ function RecordForm({ title, zone, original, firstType }: Props) {
       const record = t('dns.record', { type: content.type, name: readableName(content.name) });
       toast.done(original ? t('common.saved') : t('common.created', { name: record }));
       navigation.goBack();
-      offerRouting(content, zone, after);
+      offerRouting(zone, after, [original, content]);
     },
   });
   const { control, setValue } = form;

@@ -4,7 +4,7 @@ import { Select } from '@/components/form/Select';
 import { AwaitData } from '@/components/screen/AwaitData';
 import type { ScreenProps } from '@/components/screen/routes';
 import { Screen } from '@/components/screen/Screen';
-import { domainOption, zoneNames } from '@/domain/domain';
+import { domainOptions, zoneNames } from '@/domain/domain';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { domainsQuery } from '@/stores/accountQueries';
@@ -24,7 +24,7 @@ export function DnsScreen({ route, navigation }: ScreenProps<'Dns'>) {
             <View style={styles.picker}>
               <Select
                 label={t('common.domain')}
-                options={zones.map(domainOption)}
+                options={domainOptions(zones)}
                 value={zone}
                 onChange={(chosen) => navigation.setParams({ zone: chosen })}
               />

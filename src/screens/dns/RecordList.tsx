@@ -9,8 +9,9 @@ import { Row } from '@/components/Row';
 import {
   contentKey,
   inReadingOrder,
-  readableValue,
   RECORD_TYPES,
+  shortName,
+  valueLine,
   type DnsRecord,
   type RecordType,
 } from '@/domain/dns';
@@ -28,9 +29,8 @@ const LOOKS = {
   TXT: { icon: 'document-text-outline', tone: 'warning' },
 } as const;
 
-const detailOf = (record: DnsRecord) => `${record.priority ?? ''} ${readableValue(record)}`.trim();
 const searchText = (record: DnsRecord) =>
-  `${readableName(record.name)} ${record.type} ${detailOf(record)}`;
+  `${readableName(record.name)} ${record.type} ${valueLine(record)}`;
 
 export function RecordList({ zoneName }: { zoneName: string }) {
   const navigation = useNavigation();
@@ -55,8 +55,8 @@ export function RecordList({ zoneName }: { zoneName: string }) {
       renderRow={(record) => (
         <Row
           {...LOOKS[record.type]}
-          title={readableName(record.name)}
-          detail={detailOf(record)}
+          title={shortName(record, zoneName)}
+          detail={valueLine(record)}
           mono="detail"
           value={<Badge label={record.type} tone={LOOKS[record.type].tone} />}
           onPress={() => zone && showMenu(zone, record)}

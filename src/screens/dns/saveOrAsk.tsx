@@ -1,5 +1,11 @@
 import { confirm } from '@/components/overlay/confirm';
-import { successorOf, type DnsRecord, type RecordContent, type Zone } from '@/domain/dns';
+import {
+  carryOver,
+  successorOf,
+  type DnsRecord,
+  type RecordContent,
+  type Zone,
+} from '@/domain/dns';
 import { Failure, failedWith } from '@/domain/failure';
 import { t } from '@/i18n';
 import { saveRecord } from '@/services/panel/dnsChanges';
@@ -33,6 +39,7 @@ export async function saveOrAsk({ zone, seen, content, original }: Edit): Promis
       confirmLabel: t(`dns.${fate}.confirm`),
     });
     if (!agreed) throw new Failure('cancelled');
-    return saveOrAsk({ zone: now, seen: now, content, original: successor });
+    const carried = successor ? carryOver(content, original, successor) : content;
+    return saveOrAsk({ zone: now, seen: now, content: carried, original: successor });
   }
 }

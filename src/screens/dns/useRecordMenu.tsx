@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
 import { confirmDelete } from '@/components/overlay/confirm';
 import { showActions, type Action } from '@/components/overlay/showActions';
-import type { DnsRecord, Zone } from '@/domain/dns';
+import { Text } from '@/components/Text';
+import { shortName, valueLine, type DnsRecord, type Zone } from '@/domain/dns';
 import { readableName } from '@/domain/domain';
 import { t } from '@/i18n';
 import { deleteRecord } from '@/services/panel/dnsChanges';
@@ -18,7 +20,7 @@ export function useRecordMenu() {
   const offerRouting = useRoutingOffer();
 
   return (zone: Zone, record: DnsRecord) => {
-    const [name, type] = [readableName(record.name), record.type];
+    const { type } = record;
     const edit: Action = {
       label: t('common.edit'),
       icon: 'create-outline',
@@ -29,17 +31,23 @@ export function useRecordMenu() {
       icon: 'trash-outline',
       destructive: true,
       onPress: () =>
-        confirmDelete(t('dns.record', { type, name }), {
+        confirmDelete(t('dns.record', { type, name: shortName(record, zone.name) }), {
           message: t('dns.deleteMessage'),
-          details: <RecordFacts record={record} copyable={false} />,
+          details: (
+            <Card>
+              <Text mono numberOfLines={3}>
+                {valueLine(record)}
+              </Text>
+            </Card>
+          ),
           async action() {
             const after = await changeZone(zone.name, (panel) => deleteRecord(panel, zone, record));
-            offerRouting(record, zone, after);
+            offerRouting(zone, after, [record]);
           },
         }),
     };
     showActions({
-      title: name,
+      title: readableName(record.name),
       subtitle: t('dns.ofType', { type }),
       details: (
         <>

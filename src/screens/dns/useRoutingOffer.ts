@@ -29,14 +29,17 @@ export function useRoutingOffer() {
   const account = useAccountInfo().data;
   const domains = useServerQuery(domainsQuery).data ?? [];
 
-  return ({ name, type }: RecordContent, before: Zone, after: Zone) => {
-    if (type !== 'MX' || !account) return;
+  return (before: Zone, after: Zone, changed: (RecordContent | undefined)[]) => {
+    if (!account) return;
     const server = {
       ip: account.ip,
-      names: [account.serverName, ...domains.map((each) => each.name)],
+      names: [account.serverName, ...domains.map(({ name }) => name)],
     };
-    const wanted = routingFor(name, after, server);
-    if (wanted && wanted !== routingFor(name, before, server))
-      offerRouting(name, wanted).catch(toast.failed);
+    const mailDomains = changed.flatMap((record) => (record?.type === 'MX' ? record.name : []));
+    for (const domain of new Set(mailDomains)) {
+      const wanted = routingFor(domain, after, server);
+      if (wanted && wanted !== routingFor(domain, before, server))
+        offerRouting(domain, wanted).catch(toast.failed);
+    }
   };
 }

@@ -5,7 +5,7 @@ import { confirmDelete } from '@/components/overlay/confirm';
 import { showActions, type Action } from '@/components/overlay/showActions';
 import { QueryList } from '@/components/QueryList';
 import { Row } from '@/components/Row';
-import { readableName, zoneOf, type Domain, type ExtraKind } from '@/domain/domain';
+import { isWildcard, readableName, zoneOf, type Domain, type ExtraKind } from '@/domain/domain';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { deleteDomain } from '@/services/panel/domainChanges';
@@ -40,39 +40,32 @@ export function DomainList({ kind }: { kind: ExtraKind }) {
   function showMenu({ name, docRoot: path }: Domain) {
     const title = readableName(name);
     const zone = zoneOf(name, all ?? []) ?? name;
-    const files: Action[] = path
-      ? [
-          {
-            label: t('domains.showFiles'),
-            icon: 'folder-outline',
-            onPress: () => navigate('Files', { path }),
-          },
-        ]
-      : [];
-    showActions({
-      title,
-      subtitle: title === name ? undefined : name,
-      actions: [
-        {
-          label: t('domains.openSite'),
-          icon: 'open-outline',
-          onPress: () => navigate('Browser', { title, url: `https://${name}/` }),
-        },
-        ...files,
-        {
-          label: t('domains.dnsRecords'),
-          icon: 'git-network-outline',
-          worksOffline: true,
-          onPress: () => navigate('Dns', { zone }),
-        },
-        {
-          label: t('common.delete'),
-          icon: 'trash-outline',
-          destructive: true,
-          onPress: () => askToDelete(kind, name),
-        },
-      ],
-    });
+    const actions: (Action | false)[] = [
+      !isWildcard(name) && {
+        label: t('domains.openSite'),
+        icon: 'open-outline',
+        onPress: () => navigate('Browser', { title, url: `https://${name}/` }),
+      },
+      path !== null && {
+        label: t('domains.showFiles'),
+        icon: 'folder-outline',
+        onPress: () => navigate('Files', { path }),
+      },
+      {
+        label: t('domains.dnsRecords'),
+        icon: 'git-network-outline',
+        worksOffline: true,
+        onPress: () => navigate('Dns', { zone }),
+      },
+      {
+        label: t('common.delete'),
+        icon: 'trash-outline',
+        destructive: true,
+        onPress: () => askToDelete(kind, name),
+      },
+    ];
+    const subtitle = title === name ? undefined : name;
+    showActions({ title, subtitle, actions: actions.filter((action) => action !== false) });
   }
 
   function describe({ docRoot }: Domain) {

@@ -8,7 +8,7 @@ import { ChoiceField } from '@/components/form/choiceFields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { AwaitData } from '@/components/screen/AwaitData';
-import { domainOption, readableName, type Domain, type ExtraKind } from '@/domain/domain';
+import { domainOptions, readableName, type Domain, type ExtraKind } from '@/domain/domain';
 import {
   domainForm,
   isValidDomain,
@@ -104,7 +104,7 @@ function NewDomainForm({ kind, domains }: { kind: ExtraKind; domains: Domain[] }
           control={control}
           name="parent"
           label={t('common.domain')}
-          options={names.map(domainOption)}
+          options={domainOptions(names)}
           onChoose={suggestFolder}
         />
       )}

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { ChoiceField, SwitchField } from '@/components/form/choiceFields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { AwaitData } from '@/components/screen/AwaitData';
-import { domainOption } from '@/domain/domain';
+import { domainOptions } from '@/domain/domain';
 import { REDIRECT_TYPES, sourceOf, WWW_OPTIONS } from '@/domain/redirect';
 import { redirectForm } from '@/domain/redirectForm';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -46,7 +47,13 @@ function NewRedirectForm({ domains }: { domains: string[] }) {
       navigation.goBack();
     },
   });
-  const { control } = form;
+  const { control, trigger } = form;
+  const { isSubmitted } = useFormState({ control });
+  const { domain, path, www, wildcard } = useWatch({ control });
+  // A loop is reported beside the target, but any of these can end it.
+  useEffect(() => {
+    if (isSubmitted) void trigger('target');
+  }, [isSubmitted, trigger, domain, path, www, wildcard]);
   const type = REDIRECT_TYPES[useWatch({ control, name: 'type' })];
 
   return (
@@ -60,7 +67,7 @@ function NewRedirectForm({ domains }: { domains: string[] }) {
         control={control}
         name="domain"
         label={t('common.domain')}
-        options={domains.map(domainOption)}
+        options={domainOptions(domains)}
       />
       <TextField
         control={control}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 
 import type { BadgeProps } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
@@ -14,17 +14,19 @@ import {
   sourceOf,
   type Redirect,
 } from '@/domain/redirect';
+import { fromServerPath } from '@/domain/remotePath';
+import { useAccountInfo } from '@/hooks/useAccountInfo';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { deleteRedirect } from '@/services/panel/redirects';
 import { allFolders } from '@/stores/fileQueries';
-import { changeServer, patchServerData } from '@/stores/serverData';
+import { changeServer, patchServerData, refreshServerData } from '@/stores/serverData';
 
 import { redirectsQuery } from './queries';
 
 const titleOf = (redirect: Redirect) =>
   redirect.allDomains
-    ? `${t('domains.redirects.allDomains')} ${redirect.path}`
+    ? `${t('domains.redirects.allDomains')} ${redirect.path}`.replace(/ \/$/, '')
     : sourceOf(redirect);
 
 const searchText = (redirect: Redirect) => `${sourceOf(redirect)} ${readableTarget(redirect)}`;
@@ -51,13 +53,7 @@ function askToDelete(redirect: Redirect, all: Redirect[]) {
   });
 }
 
-function showRedirect(redirect: Redirect, all: Redirect[]) {
-  const remove: Action = {
-    label: t('common.delete'),
-    icon: 'trash-outline',
-    destructive: true,
-    onPress: () => askToDelete(redirect, all),
-  };
+function showRedirect(redirect: Redirect, actions: Action[]) {
   showActions({
     title: titleOf(redirect),
     subtitle: t(`domains.redirects.types.${REDIRECT_TYPES[redirect.type]}`),
@@ -71,13 +67,31 @@ function showRedirect(redirect: Redirect, all: Redirect[]) {
         {redirect.isSiteRule && <Banner message={t('domains.redirects.siteRuleMessage')} />}
       </>
     ),
-    actions: redirect.isSiteRule ? [] : [remove],
+    actions,
   });
 }
+
+// The editor can change the rules while this list is out of sight.
+const refreshRedirects = () => void refreshServerData([redirectsQuery]);
 
 export function RedirectsTab() {
   const navigation = useNavigation();
   const redirects = useServerQuery(redirectsQuery);
+  const home = useAccountInfo().data?.home;
+
+  function actionsFor(redirect: Redirect): Action[] {
+    if (!redirect.isSiteRule) {
+      const onPress = () => askToDelete(redirect, redirects.data ?? []);
+      return [{ label: t('common.delete'), icon: 'trash-outline', destructive: true, onPress }];
+    }
+    const path = home && fromServerPath(home, `${redirect.folder}/.htaccess`);
+    if (!path) return [];
+    const onPress = () => navigation.navigate('TextFile', { path });
+    return [{ label: t('domains.redirects.openRules'), icon: 'code-slash-outline', onPress }];
+  }
+
+  useFocusEffect(refreshRedirects);
+
   return (
     <QueryList
       query={redirects}
@@ -89,7 +103,7 @@ export function RedirectsTab() {
           title={titleOf(redirect)}
           detail={readableTarget(redirect)}
           badges={badgesOf(redirect)}
-          onPress={() => showRedirect(redirect, redirects.data ?? [])}
+          onPress={() => showRedirect(redirect, actionsFor(redirect))}
         />
       )}
       searchText={searchText}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Domain, DomainKind } from '@/domain/domain';
+import { fromServerPath } from '@/domain/remotePath';
 
 import { readHome } from './account';
 import { uapi } from './call';
@@ -25,10 +26,8 @@ const domainsReply = z.object({
 });
 
 /** `/home/u/www` is `/www` from the home `/home/u`. Null for a path outside it. */
-export function pathFromHome(home: string, absolutePath: string): string | null {
-  const [root, path] = [home.replace(/\/$/, ''), absolutePath.replace(/\/$/, '')];
-  return `${path}/`.startsWith(`${root}/`) ? path.slice(root.length) || '/' : null;
-}
+export const pathFromHome = (home: string, absolutePath: string) =>
+  fromServerPath(home.replace(/\/$/, ''), absolutePath);
 
 /** The main domain first. The subdomain that the panel makes for each addon is left out. */
 export async function listDomains(panel: PanelClient): Promise<Domain[]> {
