@@ -25,10 +25,15 @@ export const lineText = (line: CronLine) => `${scheduleText(line)} ${line.comman
 /** The panel rewrites a job from five fields, so it would damage a job that has fewer. */
 export const isEditable = (line: CronLine) => SCHEDULE_FIELDS.every((field) => line[field] !== '');
 
+/** Pasted text often brings its line end along. */
+function withoutLineEnd(typed: string): string {
+  const [first = '', ...rest] = typed.trimStart().split(/[\r\n]/);
+  return rest.join('').trim() === '' ? first : typed;
+}
+
 const command = z
   .string()
-  // Pasted text often brings its line end along.
-  .transform((typed) => typed.trimStart().replace(/[\r\n]\s*$/, ''))
+  .transform(withoutLineEnd)
   .refine((text) => text !== '', says('rules.required'))
   .refine((text) => !/[\r\n\0]/.test(text), says('rules.oneLine'));
 
@@ -38,21 +43,18 @@ export const cronJobForm = (stored?: CronLine) => scheduleForm(stored).extend({ 
 export const escapePercents = (text: string) =>
   text.replace(/\\.|%/g, (found) => (found === '%' ? '\\%' : found));
 
-const PLAIN_TWINS: Record<string, string> = {
-  '“': '"',
-  '”': '"',
-  '„': '"',
-  '‘': "'",
-  '’': "'",
-  '–': '-',
-  '−': '-',
-  '—': '--',
-  '\u00a0': ' ',
-};
+// What web pages and keyboards put in place of the characters that a shell understands.
+const LOOKALIKES = [
+  { kind: 'quotes', pattern: /[“”„]/g, plain: '"' },
+  { kind: 'quotes', pattern: /[‘’]/g, plain: "'" },
+  { kind: 'dashes', pattern: /[–−]/g, plain: '-' },
+  { kind: 'dashes', pattern: /—/g, plain: '--' },
+  { kind: 'spaces', pattern: /\u00a0/g, plain: ' ' },
+] as const;
 
-/** Characters that web pages and keyboards put in place of those that a shell understands. */
-export const lookalikesIn = (text: string) =>
-  Object.keys(PLAIN_TWINS).filter((character) => text.includes(character));
+export const lookalikesIn = (text: string) => [
+  ...new Set(LOOKALIKES.filter(({ pattern }) => text.search(pattern) >= 0).map(({ kind }) => kind)),
+];
 
 export const withPlainTwins = (text: string) =>
-  [...text].map((character) => PLAIN_TWINS[character] ?? character).join('');
+  LOOKALIKES.reduce((rest, { pattern, plain }) => rest.replace(pattern, plain), text);

@@ -33,7 +33,7 @@ test('a % and curly quotes are named, and changed only on request', async ({ app
   await app.press('At 00:00, every day');
   expect(lines(sandbox).at(-1)).toBe('0 0 * * * date “+\\%F”');
 
-  await expect(app.text('The command holds “ ”')).toBeVisible();
+  await expect(app.text('Found curly quotes')).toBeVisible();
   await app.press('Use plain characters');
   await app.press('Save');
   await expect(app.text('Job saved')).toBeVisible();

@@ -73,6 +73,12 @@ test('saving an unchanged job writes nothing', async () => {
   expect(sent('Cron::edit_line')).toEqual([]);
 });
 
+test('a table without keys is read again by the older call', async () => {
+  const reply = (row) => ({ cpanelresult: { data: [{ ...ones, command: 'true', ...row }] } });
+  const panel = replay({ 'Cron::fetchcron': reply({}), 'Cron::listcron': reply({ linekey: 7 }) });
+  expect((await readCrontab(panel)).jobs).toMatchObject([{ id: '7' }]);
+});
+
 testWithEvidence('reads a real server’s table and answers', async () => {
   const server = (add: string) =>
     replay({

@@ -60,7 +60,7 @@ test.each([
 
 test('typographic characters are named, and have plain twins', () => {
   const pasted = 'wget\u00a0—quiet –O “café” ‘b’';
-  expect(lookalikesIn(pasted).join('')).toBe('“”‘’–—\u00a0');
+  expect(lookalikesIn(pasted)).toEqual(['quotes', 'dashes', 'spaces']);
   expect(withPlainTwins(pasted)).toBe(`wget --quiet -O "café" 'b'`);
 });
 

@@ -18,8 +18,8 @@ interface Props {
 /** Either can be meant, so a command changes only when its owner says so. */
 export function CommandWarnings({ command, onFix }: Props) {
   const characters = lookalikesIn(command)
-    .map((character) => character.trim() || t('cron.lookalikes.space'))
-    .join(' ');
+    .map((kind) => t(`cron.lookalikes.kinds.${kind}`))
+    .join(', ');
 
   return TRAPS.filter(({ fix }) => fix(command) !== command).map(({ name, fix }) => (
     <View key={name} style={styles.warning}>

@@ -8,22 +8,26 @@ import { api2, type PanelCall } from './call';
 import type { PanelClient } from './client';
 import { number, text } from './values';
 
-const cronRows = z.array(
-  z.object({
-    type: text,
-    linekey: text,
-    commandnumber: number.nullish(),
-    minute: text,
-    hour: text,
-    day: text,
-    month: text,
-    weekday: text,
-    command: text,
-    key: text,
-    value: text,
-  }),
-);
-type CronRow = z.infer<typeof cronRows>[number];
+const cronRow = z.object({
+  type: text,
+  linekey: text,
+  commandnumber: number.optional().catch(undefined),
+  minute: text,
+  hour: text,
+  day: text,
+  month: text,
+  weekday: text,
+  command: text,
+  key: text,
+  value: text,
+});
+type CronRow = z.infer<typeof cronRow>;
+
+// The last row of `listcron` holds nothing but a count.
+const isJob = (row: CronRow) => row.type !== 'variable' && row.minute + row.command !== '';
+
+// Without keys, one job could be taken for another.
+const cronRows = z.array(cronRow.refine((row) => !isJob(row) || row.linekey !== ''));
 
 /** Only `fetchcron` gives the variables and the numbers that newer servers delete by. */
 async function readRows(panel: PanelClient): Promise<CronRow[]> {
@@ -34,9 +38,6 @@ async function readRows(panel: PanelClient): Promise<CronRow[]> {
     return panel.read(api2('Cron::listcron'), cronRows);
   }
 }
-
-// The last row of `listcron` holds nothing but a count.
-const isJob = (row: CronRow) => row.type !== 'variable' && row.minute + row.command !== '';
 
 function toJob({ linekey: id, minute, hour, day, month, weekday, command }: CronRow): CronJob {
   if (!minute.startsWith('@')) return { id, minute, hour, day, month, weekday, command };
@@ -99,6 +100,6 @@ export async function editCronJob(panel: PanelClient, job: CronLine, next: CronL
 export async function deleteCronJob(panel: PanelClient, job: CronLine) {
   const { row, isGoneFrom } = await findAgain(panel, job);
   // Older servers go by the key, and newer ones by the job's number among the commands.
-  const params = { linekey: row.linekey, line: row.commandnumber ?? undefined };
+  const params = { linekey: row.linekey, line: row.commandnumber };
   return writeAndConfirm(panel, api2('Cron::remove_line', params), isGoneFrom);
 }
