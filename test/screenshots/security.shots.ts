@@ -5,7 +5,9 @@ test('the deny list', async ({ app, shot }) => {
   await app.section('Security');
   await app.text('198.51.100.23').waitFor();
   await shot('list');
-  await app.press('Unblock 2001:db8:85a3:8d3:1319:8a2e:370:7348');
+  await app.press('2001:db8:bad::/48');
+  await shot('actions');
+  await app.press('Unblock');
   await shot('unblock');
   await app.press('Cancel');
   await app.press('Block an address');

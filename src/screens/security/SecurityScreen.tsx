@@ -1,12 +1,12 @@
 import { Banner } from '@/components/Banner';
-import { IconButton } from '@/components/IconButton';
+import { copyText } from '@/components/copyText';
 import { confirm } from '@/components/overlay/confirm';
+import { showActions } from '@/components/overlay/showActions';
 import { QueryList } from '@/components/QueryList';
 import { Row } from '@/components/Row';
 import type { ScreenProps } from '@/components/screen/routes';
 import { Screen } from '@/components/screen/Screen';
 import { showEntry, spanOf, type IpDeny } from '@/domain/ipDeny';
-import { useOnline } from '@/hooks/useOnline';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { unblockAddress } from '@/services/panel/ipDeny';
@@ -14,7 +14,7 @@ import { changeServer, patchServerData } from '@/stores/serverData';
 import { toast } from '@/stores/toasts';
 
 import { blockedQuery } from './queries';
-import { describeCount } from './spanWords';
+import { describeCount, describeEnds } from './spanWords';
 
 const bothSpellings = ({ entry }: IpDeny) => `${entry} ${showEntry(entry)}`;
 
@@ -41,39 +41,50 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>) {
   );
 }
 
-function BlockedRow({ entry }: IpDeny) {
-  const online = useOnline();
-  const span = spanOf(entry);
+async function confirmUnblock(entry: string) {
   const name = showEntry(entry);
+  const done = await confirm({
+    title: t('security.unblockTitle', { name }),
+    message: t('security.unblockMessage'),
+    confirmLabel: t('security.unblock'),
+    tone: 'accent',
+    action: () => changeServer(({ panel }) => unblockAddress(panel, entry), [blockedQuery]),
+  });
+  if (!done) return;
+  patchServerData(blockedQuery, (rows) => rows.filter((row) => row.entry !== entry));
+  toast.done(t('security.unblocked', { name }));
+}
 
-  async function unblock() {
-    const done = await confirm({
-      title: t('security.unblockTitle', { name }),
-      message: t('security.unblockMessage'),
-      confirmLabel: t('security.unblock'),
-      tone: 'accent',
-      action: () => changeServer(({ panel }) => unblockAddress(panel, entry), [blockedQuery]),
+function BlockedRow({ entry }: IpDeny) {
+  const span = spanOf(entry);
+  const title = showEntry(entry);
+
+  const showMenu = () =>
+    showActions({
+      title,
+      subtitle: span ? describeEnds(span) : undefined,
+      actions: [
+        {
+          label: t('security.copy'),
+          icon: 'copy-outline',
+          worksOffline: true,
+          onPress: () => copyText(title),
+        },
+        {
+          label: t('security.unblock'),
+          icon: 'lock-open-outline',
+          onPress: () => confirmUnblock(entry),
+        },
+      ],
     });
-    if (!done) return;
-    patchServerData(blockedQuery, (rows) => rows.filter((row) => row.entry !== entry));
-    toast.done(t('security.unblocked', { name }));
-  }
 
   return (
     <Row
       icon="ban-outline"
       tone="danger"
-      title={name}
+      title={title}
       detail={span ? describeCount(span) : t('security.otherRule')}
-      control={
-        <IconButton
-          variant="plain"
-          icon="trash-outline"
-          label={t('security.unblockNamed', { name })}
-          disabled={!online}
-          onPress={unblock}
-        />
-      }
+      onPress={showMenu}
     />
   );
 }

@@ -8,7 +8,8 @@ export function describeCount(span: AddressSpan): string {
   return count > TRILLION ? t('security.countless') : t('security.addresses', { count });
 }
 
-export function describeEnds(span: AddressSpan): string {
+/** Nothing for a single address. */
+export function describeEnds(span: AddressSpan): string | undefined {
   const [first, last] = [`${span.first}`, `${span.last}`];
-  return first === last ? first : t('security.fromTo', { first, last });
+  return first === last ? undefined : t('security.fromTo', { first, last });
 }
