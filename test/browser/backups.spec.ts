@@ -13,6 +13,14 @@ async function openBackups(app, account) {
   await app.section('Backups');
 }
 
+async function deleteArchive(app, status) {
+  await backupRow(app).filter({ hasText: status }).click();
+  await app.press('Delete');
+  await app.heading(`Delete ${ARCHIVE}?`).waitFor();
+  await app.press('Delete');
+  await expect(app.heading('No backups on the server')).toBeVisible();
+}
+
 test('a home backup is watched until it ends, and is untouchable till then', async ({
   app,
   sandbox,
@@ -100,23 +108,24 @@ test('over quota a backup is deleted once it has timed out, not while written', 
 
   mark('timeout');
   await app.press('Cancel');
-  await backupRow(app).filter({ hasText: 'Failed' }).click();
-  await app.press('Delete');
-  await app.heading(`Delete ${ARCHIVE}?`).waitFor();
-  await app.press('Delete');
-  await expect(app.heading('No backups on the server')).toBeVisible();
+  await deleteArchive(app, 'Failed');
   expect(existsSync(`${photos.folder}/${ARCHIVE}`)).toBe(false);
   await app.press('Back');
   await app.heading('Manage').waitFor();
   await expect(app.text('Over quota')).toBeHidden();
 });
 
-test('a backup is downloaded whole', async ({ app, sandbox }) => {
+test('a download is whole, and can be saved after its backup is deleted', async ({
+  app,
+  sandbox,
+}) => {
   const content = Buffer.from(Array.from({ length: 70_000 }, (_, n) => n % 251));
   writeTree(sandbox.accounts.fresh, { [ARCHIVE]: { content } });
   await openBackups(app, 'fresh');
   await backupRow(app).click();
   await app.press('Download');
+  await app.button(`Save or share ${ARCHIVE}`).waitFor();
+  await deleteArchive(app, 'Complete');
   const saved = app.page.waitForEvent('download');
   await app.press(`Save or share ${ARCHIVE}`);
   expect(readFileSync(await (await saved).path()).equals(content)).toBe(true);

@@ -74,6 +74,13 @@ test('the main account has settings to copy, and nothing to change', async ({ ap
   await expect(app.button(/(Change|Delete) .*/)).toHaveCount(0);
 });
 
+test('an account’s folder opens in Files', async ({ app, sandbox }) => {
+  await openAccounts({ app, sandbox });
+  await app.press('photos@example.com');
+  await app.press('Open folder');
+  await expect(app.row('shopfront.png')).toBeVisible();
+});
+
 test('a server without quotas offers none', async ({ app, sandbox }) => {
   await openAccounts({ app, sandbox }, 'proftpd');
   await app.press('New FTP account');

@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import type { Backup } from '@/domain/backup';
 import { t } from '@/i18n';
 import { formatAge, formatBytes, formatDateTime } from '@/i18n/format';
+import { GUTTER } from '@/theme';
 
 import { useWatchedBackups } from './queries';
 import { showBackupActions } from './showBackupActions';
@@ -23,13 +24,13 @@ export function BackupsScreen({ navigation }: ScreenProps<'Backups'>) {
   const backups = useWatchedBackups();
   return (
     <Screen title={t('dashboard.sections.Backups')}>
+      <TransferStrip style={{ marginHorizontal: GUTTER, marginBottom: 12 }} />
       <QueryList
         query={backups}
         keyOf={({ file }) => file}
         renderRow={(backup) => <BackupRow backup={backup} />}
         searchText={nameAndDate}
         searchPlaceholder={t('backups.search', { count: backups.data?.length ?? 0 })}
-        filters={<TransferStrip />}
         footer={
           <Text variant="detail" color="muted" centered>
             {t('backups.note')}
@@ -59,7 +60,7 @@ function BackupRow({ backup }: { backup: Backup }) {
       detail={[...size, formatAge(createdAt)].join(' · ')}
       onPress={() => showBackupActions(backup)}
     >
-      <Text variant="detail" color="muted">
+      <Text variant="detail" color="muted" numberOfLines={1} ellipsizeMode="middle">
         {file}
       </Text>
     </Row>

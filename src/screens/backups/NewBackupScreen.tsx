@@ -60,7 +60,9 @@ export function NewBackupScreen({ navigation }: ScreenProps<'NewBackup'>) {
           value,
           label: t(`backups.destinations.${value}`),
         }))}
-        onChoose={(chosen) => form.setValue('port', portFor(chosen, form.getValues('port')))}
+        onChoose={(chosen) =>
+          form.setValue('port', portFor(chosen, form.getValues('port')), { shouldValidate: true })
+        }
       />
       {destination === 'homedir' ? (
         warning && <Banner tone="warning" {...warning} />

@@ -25,6 +25,8 @@ const needsWatching = (backups?: Backup[]) =>
 /** Read again and again while a backup runs. */
 export function useWatchedBackups() {
   const backups = useServerQuery(backupsQuery, {
+    // An archive can also be deleted or renamed in Files.
+    staleTime: 0,
     refetchInterval: ({ state }) => needsWatching(state.data) && WATCH_EVERY_MS,
   });
   const running = backups.data?.some(isRunning);
