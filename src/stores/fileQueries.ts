@@ -1,8 +1,10 @@
 import type { RemoteFile } from '@/domain/file';
+import type { FileRoute } from '@/domain/profile';
 import { parentPath } from '@/domain/remotePath';
 import type { FileStore } from '@/services/files/fileStore';
 
 import { accountQuery } from './accountQueries';
+import { queryClient } from './queryClient';
 import { onServer, patchServerData, refreshServerData, serverQuery } from './serverData';
 
 export const allFolders = { key: ['folder'] };
@@ -26,3 +28,18 @@ export const showInListing = (file: RemoteFile, oldPath = file.path) =>
     ...listing,
     files: [...listing.files.filter(({ path }) => path !== oldPath && path !== file.path), file],
   }));
+
+export const dropFromListing = (folder: string, gone: ReadonlySet<string>) =>
+  patchServerData(folderQuery(folder), (listing) => ({
+    ...listing,
+    files: listing.files.filter(({ path }) => !gone.has(path)),
+  }));
+
+export async function switchRoute(route: FileRoute) {
+  await onServer(({ files }) => files.switchRoute(route));
+  // A first listing that still hangs on the old route would otherwise be waited for.
+  await queryClient.cancelQueries({
+    predicate: ({ queryKey }) => queryKey[1] === allFolders.key[0],
+  });
+  refreshServerData([allFolders]);
+}

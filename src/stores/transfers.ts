@@ -34,6 +34,7 @@ export interface Transfer extends Job {
   state: 'waiting' | 'running' | 'done' | 'failed';
   doneBytes: number;
   failure?: Failure;
+  wasShared?: boolean;
   stopper: AbortController;
   /** It belongs to the batch under way, which shares one progress bar and one closing toast. */
   inBatch: boolean;
@@ -42,6 +43,8 @@ export interface Transfer extends Job {
 export const useTransfers = create<{ transfers: Transfer[] }>(() => ({ transfers: [] }));
 
 export const isActive = ({ state }: Transfer) => state === 'waiting' || state === 'running';
+export const isUnsaved = ({ state, direction, wasShared }: Transfer) =>
+  state === 'done' && direction === 'download' && !wasShared;
 
 const all = () => useTransfers.getState().transfers;
 const keep = (transfers: Transfer[]) => useTransfers.setState({ transfers });
@@ -64,7 +67,7 @@ function enqueue(job: Job) {
   inTurn(run, transfer);
 }
 
-async function run({ id, move, overwrite, stopper: { signal } }: Transfer) {
+async function run({ id, direction, move, overwrite, stopper: { signal } }: Transfer) {
   if (signal.aborted) return;
   update(id, { state: 'running' });
   let shownAt = 0;
@@ -80,6 +83,8 @@ async function run({ id, move, overwrite, stopper: { signal } }: Transfer) {
   } catch (error) {
     update(id, { state: 'failed', failure: toFailure(error) });
   }
+  // A listing read meanwhile still shows the upload's temporary file.
+  if (signal.aborted && direction === 'upload') refreshFiles();
   closeBatchIfOver();
 }
 
@@ -141,6 +146,11 @@ export function retryTransfer(transfer: Transfer, options?: Overwriting) {
   if (!all().some(({ id }) => id === transfer.id)) return;
   keep(all().filter(({ id }) => id !== transfer.id));
   enqueue({ ...transfer, ...options });
+}
+
+export async function shareTransfer({ id, copy }: Transfer) {
+  if (copy && 'share' in copy) await copy.share();
+  update(id, { wasShared: true });
 }
 
 /** Cancels those that are under way, and removes their copies from the phone. */

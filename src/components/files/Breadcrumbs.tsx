@@ -21,6 +21,15 @@ export function Breadcrumbs({ path, note, onOpen }: Props) {
   const parts = pathParts(path);
   return (
     <View style={styles.bar}>
+      <Touchable
+        aria-label={t('files.home')}
+        disabled={path === HOME}
+        onPress={() => onOpen(HOME)}
+        style={[styles.crumb, styles.home]}
+      >
+        <Icon name="home-outline" size={18} color="muted" />
+        {path === HOME && <Text variant="label">{t('files.home')}</Text>}
+      </Touchable>
       <ScrollView
         ref={trail}
         horizontal
@@ -30,15 +39,6 @@ export function Breadcrumbs({ path, note, onOpen }: Props) {
         onLayout={() => trail.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={styles.trail}
       >
-        <Touchable
-          aria-label={t('files.home')}
-          disabled={path === HOME}
-          onPress={() => onOpen(HOME)}
-          style={[styles.crumb, styles.home]}
-        >
-          <Icon name="home-outline" size={18} color="muted" />
-          {path === HOME && <Text variant="label">{t('files.home')}</Text>}
-        </Touchable>
         {parts.map((part, index) => {
           const folder = `/${parts.slice(0, index + 1).join('/')}`;
           const isOpen = folder === path;

@@ -6,16 +6,19 @@ import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
 import { formatBytes, formatUsage } from '@/i18n/format';
+import { switchRoute } from '@/stores/fileQueries';
 import { present } from '@/stores/overlays';
 import {
   isActive,
   removeTransfers,
   retryTransfer,
+  shareTransfer,
   useTransfers,
   type Transfer,
 } from '@/stores/transfers';
 
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { IconButton } from '../IconButton';
 import { Meter } from '../Meter';
 import { Row } from '../Row';
@@ -28,7 +31,6 @@ export const showTransfers = () => present((close) => <TransfersSheet onClose={c
 
 function TransfersSheet({ onClose }: { onClose: () => void }) {
   const transfers = useTransfers((state) => state.transfers);
-  const isBusy = transfers.some(isActive);
   const hasDownloads = transfers.some(({ direction }) => direction === 'download');
   useEffect(() => {
     if (transfers.length === 0) onClose();
@@ -42,15 +44,44 @@ function TransfersSheet({ onClose }: { onClose: () => void }) {
       keyOf={({ id }) => String(id)}
       renderRow={(transfer) => <TransferRow transfer={transfer} />}
       onClose={onClose}
-      footer={
-        <Button
-          variant="tinted"
-          tone={isBusy ? 'danger' : 'accent'}
-          label={t(isBusy ? 'transfers.cancelAll' : 'transfers.clear')}
-          onPress={() => removeTransfers(isBusy ? isActive : () => true)}
-        />
-      }
+      footer={<BulkButtons transfers={transfers} />}
     />
+  );
+}
+
+function BulkButtons({ transfers }: { transfers: Transfer[] }) {
+  const isBusy = transfers.some(isActive);
+  const failed = transfers.filter(({ failure }) => failure && failure.kind !== 'alreadyExists');
+  const ftpIsBlocked = failed.some(({ failure }) =>
+    failedWith(
+      failure,
+      'passiveDataFailed',
+      'activeDataFailed',
+      'cannotListen',
+      'ftpDataNotSecured',
+    ),
+  );
+  const retryAll = useTask(async () => {
+    if (ftpIsBlocked) await switchRoute('panel');
+    for (const transfer of failed) retryTransfer(transfer);
+  });
+  return (
+    <ButtonRow>
+      <Button
+        variant="tinted"
+        tone={isBusy ? 'danger' : 'accent'}
+        label={t(isBusy ? 'transfers.cancelAll' : 'transfers.clear')}
+        onPress={() => removeTransfers(isBusy ? isActive : () => true)}
+      />
+      {(ftpIsBlocked || failed.length > 1) && (
+        <Button
+          needsServer
+          label={t(ftpIsBlocked ? 'files.route.use.panel' : 'transfers.retryAll')}
+          busy={retryAll.busy}
+          onPress={retryAll.run}
+        />
+      )}
+    </ButtonRow>
   );
 }
 
@@ -103,17 +134,15 @@ function TransferRow({ transfer }: { transfer: Transfer }) {
   );
 }
 
-export function ShareButton({ transfer: { name, copy } }: { transfer: Transfer }) {
-  const received = copy && 'share' in copy ? copy : null;
-  const share = useTask(async () => received?.share());
+export function ShareButton({ transfer }: { transfer: Transfer }) {
+  const share = useTask(() => shareTransfer(transfer));
+  if (transfer.state !== 'done' || transfer.direction !== 'download') return null;
   return (
-    received && (
-      <IconButton
-        variant="plain"
-        icon="share-outline"
-        label={t('transfers.share', { name })}
-        onPress={share.run}
-      />
-    )
+    <IconButton
+      variant="plain"
+      icon="share-outline"
+      label={t('transfers.share', { name: transfer.name })}
+      onPress={share.run}
+    />
   );
 }

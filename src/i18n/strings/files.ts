@@ -97,7 +97,6 @@ export const files = defineStrings({
       read: 'Read',
       write: 'Write',
       execute: 'Execute',
-      box: '%{holder}: %{right}',
       openToAll:
         'Other accounts on the server could change this. Many hosts refuse to run such scripts.',
       done: 'Permissions set to %{mode}',
@@ -220,7 +219,6 @@ export const files = defineStrings({
       read: 'Leer',
       write: 'Escribir',
       execute: 'Ejecutar',
-      box: '%{holder}: %{right}',
       openToAll:
         'Otras cuentas del servidor podrían modificarlo. Muchos proveedores no ejecutan scripts así.',
       done: 'Permisos cambiados a %{mode}',

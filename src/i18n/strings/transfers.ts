@@ -23,12 +23,21 @@ export const transfers = defineStrings({
     retry: 'Try %{name} again',
     cancel: 'Cancel %{name}',
     remove: 'Remove %{name} from the list',
+    retryAll: 'Try all again',
+    tooMany: 'Download up to %{count} files at once, or compress them first.',
     cancelAll: 'Cancel all',
     clear: 'Clear the list',
     leave: {
-      title: { one: 'Stop 1 transfer?', other: 'Stop %{count} transfers?' },
-      message: 'Leaving this server stops its transfers. No file on it is left half written.',
-      confirm: 'Stop and leave',
+      running: {
+        title: { one: 'Stop 1 transfer?', other: 'Stop %{count} transfers?' },
+        message:
+          'Leaving this server stops its transfers. Files that were being replaced stay as they were.',
+      },
+      unsaved: {
+        title: { one: 'Leave 1 download unsaved?', other: 'Leave %{count} downloads unsaved?' },
+        message: 'Downloads are removed from the app when you leave this server.',
+      },
+      confirm: 'Leave',
       stay: 'Stay',
     },
   },
@@ -55,13 +64,24 @@ export const transfers = defineStrings({
     retry: 'Reintentar %{name}',
     cancel: 'Cancelar %{name}',
     remove: 'Quitar %{name} de la lista',
+    retryAll: 'Reintentar todas',
+    tooMany: 'Descarga hasta %{count} archivos a la vez, o comprímelos antes.',
     cancelAll: 'Cancelar todas',
     clear: 'Vaciar la lista',
     leave: {
-      title: { one: '¿Detener 1 transferencia?', other: '¿Detener %{count} transferencias?' },
-      message:
-        'Al salir de este servidor se detienen sus transferencias. Ningún archivo queda a medias.',
-      confirm: 'Detener y salir',
+      running: {
+        title: { one: '¿Detener 1 transferencia?', other: '¿Detener %{count} transferencias?' },
+        message:
+          'Al salir de este servidor se detienen sus transferencias. Lo que se iba a reemplazar queda como estaba.',
+      },
+      unsaved: {
+        title: {
+          one: '¿Salir sin guardar 1 descarga?',
+          other: '¿Salir sin guardar %{count} descargas?',
+        },
+        message: 'Las descargas se borran de la app al salir de este servidor.',
+      },
+      confirm: 'Salir',
       stay: 'Quedarme',
     },
   },

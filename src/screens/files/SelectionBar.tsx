@@ -6,6 +6,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useOnline } from '@/hooks/useOnline';
+import { t } from '@/i18n';
+import { toast } from '@/stores/toasts';
 import { startDownload } from '@/stores/transfers';
 import { themedStyles } from '@/theme';
 
@@ -13,6 +15,8 @@ import { action } from './menuActions';
 import { askMove } from './moveFlows';
 import { askCompress, askCopy } from './panelFlows';
 import type { Selection } from './useSelection';
+
+const MAX_DOWNLOADS = 200;
 
 interface Props {
   path: string;
@@ -25,6 +29,8 @@ export function SelectionBar({ path, selection: { files, end }, panelIsDown }: P
   const isReady = useOnline() && files.length > 0;
 
   function download() {
+    if (files.length > MAX_DOWNLOADS)
+      return toast.note(t('transfers.tooMany', { count: MAX_DOWNLOADS }));
     files.forEach(startDownload);
     return true;
   }

@@ -57,6 +57,10 @@ function PermissionsSheet({ file, onClose }: { file: RemoteFile; onClose: () => 
       submitLabel={t('common.save')}
       {...{ form, onClose }}
     >
+      {/* Above the boxes, so that they stay under the finger when the sheet grows. */}
+      {hasRight(digits, 'others', 'write') && (
+        <Banner tone="warning" message={t('files.permissions.openToAll')} />
+      )}
       <TextField
         mono
         selectTextOnFocus
@@ -73,9 +77,6 @@ function PermissionsSheet({ file, onClose }: { file: RemoteFile; onClose: () => 
           form.setValue('digits', next, { shouldDirty: true, shouldValidate: true })
         }
       />
-      {hasRight(digits, 'others', 'write') && (
-        <Banner tone="warning" message={t('files.permissions.openToAll')} />
-      )}
     </FormSheet>
   );
 }
@@ -100,10 +101,7 @@ function RightsGrid({ digits, onChange }: { digits: string; onChange: (digits: s
             <View key={right} style={styles.cell}>
               <Checkbox
                 labelHidden
-                label={t('files.permissions.box', {
-                  holder: t(`files.permissions.${holder}`),
-                  right: t(`files.permissions.${right}`),
-                })}
+                label={`${t(`files.permissions.${holder}`)}: ${t(`files.permissions.${right}`)}`}
                 checked={hasRight(digits, holder, right)}
                 onChange={() => onChange(toggleRight(digits, holder, right))}
               />

@@ -6,12 +6,13 @@ import { NoData } from '@/components/state/QueryState';
 import { failedWith } from '@/domain/failure';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
+import { switchRoute } from '@/stores/fileQueries';
 import { changePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 import { toast } from '@/stores/toasts';
 
 import { useEditServer } from '../signIn/useEditServer';
-import { switchRoute, useFileRoute } from './fileRoute';
+import { useFileRoute } from './fileRoute';
 import type { Folder } from './useFolder';
 
 /** Where the route is at fault rather than the folder, it offers the other one and the settings. */

@@ -3,8 +3,7 @@ import type { RemoteFile } from '@/domain/file';
 import { baseName, joinPath, parentPath, showName } from '@/domain/remotePath';
 import { t } from '@/i18n';
 import { move } from '@/services/files/changes';
-import { changeFiles, folderQuery, showInListing } from '@/stores/fileQueries';
-import { patchServerData } from '@/stores/serverData';
+import { changeFiles, dropFromListing, showInListing } from '@/stores/fileQueries';
 import { toast } from '@/stores/toasts';
 
 import { askPlace } from './askPlace';
@@ -57,10 +56,7 @@ export const askMove = (files: RemoteFile[], from: string) =>
       const leftOut = await moveAsking(files, ({ path }) => joinPath(folder, baseName(path)));
       const gone = new Set(files.map(({ path }) => path));
       for (const { file } of leftOut) gone.delete(file.path);
-      patchServerData(folderQuery(from), (listing) => ({
-        ...listing,
-        files: listing.files.filter(({ path }) => !gone.has(path)),
-      }));
+      dropFromListing(from, gone);
       reportJob('move', files, leftOut);
     },
   });

@@ -9,10 +9,11 @@ import type { FileRoute } from '@/domain/profile';
 import { showPath } from '@/domain/remotePath';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
+import { switchRoute } from '@/stores/fileQueries';
 import { changePreferences, usePreferences } from '@/stores/preferences';
 import { toast } from '@/stores/toasts';
 
-import { switchRoute, useFileRoute } from './fileRoute';
+import { useFileRoute } from './fileRoute';
 import { action, offered } from './menuActions';
 
 interface Choices {
