@@ -17,9 +17,9 @@ test('browsing and changing', async ({ app, shot, sandbox }) => {
   await app.press('Actions for members');
   await shot('menu');
   await app.press('Permissions');
-  await app.press('Others: Write');
+  await app.fill('Octal value', '757');
   await shot('permissions');
-  await app.press('Others: Write');
+  await app.fill('Octal value', '750');
   await app.press('Close');
   await app.press('old-site.zip');
   await shot('not-shown');
