@@ -5,20 +5,27 @@ import { AwaitData } from '@/components/screen/AwaitData';
 import type { ScreenProps } from '@/components/screen/routes';
 import { Screen } from '@/components/screen/Screen';
 import { domainOptions, zoneNames } from '@/domain/domain';
+import { useAccountInfo } from '@/hooks/useAccountInfo';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { domainsQuery } from '@/stores/accountQueries';
 import { GUTTER } from '@/theme';
 
+import { zoneQuery } from './queries';
 import { RecordList } from './RecordList';
 
 export function DnsScreen({ route, navigation }: ScreenProps<'Dns'>) {
   const title = t('dashboard.sections.Dns');
+  const mainDomain = useAccountInfo().data?.mainDomain ?? '';
+  const wanted = route.params?.zone ?? mainDomain;
+  // Read beside the list of domains rather than after it.
+  useServerQuery(zoneQuery(wanted), { enabled: wanted !== '' });
+
   return (
     <AwaitData title={title} query={useServerQuery(domainsQuery)}>
       {(domains) => {
         const zones = zoneNames(domains);
-        const zone = route.params?.zone ?? zones[0] ?? '';
+        const zone = wanted || (zones[0] ?? '');
         return (
           <Screen title={title}>
             <View style={styles.picker}>
