@@ -43,7 +43,7 @@ export function dayOfVisits(count: number) {
       ip:
         n % 11 === 5
           ? '2001:db8:4c1f:9a20:51d7:be03:6e48:a9f2'
-          : `198.51.100.${favour(count / 14, 2) % 250}`,
+          : `198.51.100.${30 + (favour(count / 14, 2) % 220)}`,
       timestamp: String(now - Math.round(hoursAgo * HOUR)),
       method: 'GET',
       url,

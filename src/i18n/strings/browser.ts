@@ -24,7 +24,7 @@ export const browser = defineStrings({
     pinned: {
       title: 'Esto se abre en tu navegador',
       message:
-        'Aceptaste tú el certificado de %{host}, y las páginas de la app no pueden usarlo. Tu navegador mostrará un aviso y luego te pedirá iniciar sesión.',
+        'Aceptaste a mano el certificado de %{host}, y las páginas de la app no pueden usarlo. Tu navegador mostrará un aviso y luego te pedirá iniciar sesión.',
     },
     failed: {
       title: 'La página no se cargó',

@@ -6,7 +6,7 @@ export const stats = defineStrings({
     fromAddresses: { one: 'from 1 address', other: 'from %{count} addresses' },
     visitors: {
       title: 'Latest visitors',
-      detail: 'Each request, and who is busiest',
+      detail: 'Requests, top addresses and pages',
       search: 'Search addresses and pages',
       views: { label: 'Show', latest: 'Latest', addresses: 'Top addresses', pages: 'Top pages' },
       time: 'Time',
@@ -15,6 +15,7 @@ export const stats = defineStrings({
       referrer: 'Referrer',
       agent: 'Browser or bot',
       latestOf: { one: 'Its only request', other: 'The latest of %{count} requests' },
+      latestFor: 'The latest to ask for %{name}',
       block: 'Block this address',
       partial: 'Some visits are missing',
       empty: {
@@ -57,13 +58,13 @@ export const stats = defineStrings({
     fromAddresses: { one: 'desde 1 dirección', other: 'desde %{count} direcciones' },
     visitors: {
       title: 'Últimos visitantes',
-      detail: 'Cada solicitud y quién hace más',
+      detail: 'Solicitudes, direcciones y páginas',
       search: 'Buscar dirección o página',
       views: {
         label: 'Mostrar',
         latest: 'Recientes',
-        addresses: 'Por dirección',
-        pages: 'Por página',
+        addresses: 'Direcciones',
+        pages: 'Páginas',
       },
       time: 'Hora',
       request: 'Solicitud',
@@ -71,6 +72,7 @@ export const stats = defineStrings({
       referrer: 'Procedencia',
       agent: 'Navegador o bot',
       latestOf: { one: 'Su única solicitud', other: 'La última de %{count} solicitudes' },
+      latestFor: 'La última dirección que pidió %{name}',
       block: 'Bloquear esta dirección',
       partial: 'Faltan algunas visitas',
       empty: {
@@ -85,7 +87,7 @@ export const stats = defineStrings({
       times: '%{count} veces',
       entry: 'Entrada del registro',
       open: 'Abrir %{name}',
-      openAt: 'Abrir %{name} en la línea %{line}',
+      openAt: 'Abrir %{name}, línea %{line}',
       copy: 'Copiar entrada',
       server: {
         reading: 'Leyendo el registro del servidor web…',

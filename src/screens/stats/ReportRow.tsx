@@ -10,7 +10,7 @@ import type { Report, ReportTool } from '@/services/panel/stats';
 import { readServer } from '@/stores/serverData';
 import { toast } from '@/stores/toasts';
 
-import { reportsQuery } from './queries';
+import { reportsQuery, useVisitors } from './queries';
 
 const LOOKS = {
   awstats: { title: 'AWStats', icon: 'stats-chart-outline', tone: 'info' },
@@ -20,7 +20,9 @@ const LOOKS = {
 export function ReportRow({ tool, site }: { tool: ReportTool; site: Domain }) {
   const navigation = useNavigation();
   const { title } = LOOKS[tool];
-  const known = useServerQuery(reportsQuery(tool, site)).data;
+  // The visitors get the open connections first.
+  const enabled = !useVisitors(site).isPending;
+  const known = useServerQuery(reportsQuery(tool, site), { enabled }).data;
   const show = ({ path }: Report) => navigation.navigate('Browser', { title, panel: path });
 
   const open = useTask(async () => {

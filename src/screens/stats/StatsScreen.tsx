@@ -9,6 +9,7 @@ import { Section } from '@/components/Section';
 import { Notice } from '@/components/state/Notice';
 import { NoData, StaleBanner } from '@/components/state/QueryState';
 import type { Domain } from '@/domain/domain';
+import { useAccountInfo } from '@/hooks/useAccountInfo';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { featuresQuery } from '@/stores/accountQueries';
@@ -22,6 +23,8 @@ import { noVisitors, Traffic } from './Traffic';
 const TOOLS = ['awstats', 'webalizer'] as const;
 
 export function StatsScreen() {
+  // The main domain is known already, so its visitors need not wait for the list of sites.
+  useVisitors({ name: useAccountInfo().data?.mainDomain ?? '', kind: 'main' });
   return (
     <SiteScreen title={t('dashboard.sections.Stats')}>
       {(site, picker) => <SiteStats site={site} picker={picker} />}

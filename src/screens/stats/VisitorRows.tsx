@@ -75,13 +75,13 @@ export function TallyRow({
   latest,
   isAddress,
 }: Tally & { isAddress: boolean }) {
-  const showLatest = useDetails(latest, t('stats.visitors.latestOf', { count }));
+  const subtitle = t(`stats.visitors.${isAddress ? 'latestOf' : 'latestFor'}`, { count, name });
   return (
     <Row
       mono="title"
       title={name || UNKNOWN}
       detail={t('stats.requests', { count })}
-      onPress={isAddress ? showLatest : undefined}
+      onPress={useDetails(latest, subtitle)}
     >
       <Meter share={share} />
     </Row>

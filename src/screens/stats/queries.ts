@@ -6,15 +6,16 @@ import {
   listVisitors,
   readServerErrors,
   type ReportTool,
+  type Site,
 } from '@/services/panel/stats';
 import { serverQuery } from '@/stores/serverData';
 
-const visitorsQuery = (site: Domain) =>
+const visitorsQuery = (site: Site) =>
   serverQuery(['stats', site.name, 'visitors'], ({ panel }) => listVisitors(panel, site));
 
 // Every row moves with each new visit, so comparing thousands of them would find nothing to keep.
-export const useVisitors = (site: Domain) =>
-  useServerQuery(visitorsQuery(site), { structuralSharing: false });
+export const useVisitors = (site: Site) =>
+  useServerQuery(visitorsQuery(site), { structuralSharing: false, enabled: site.name !== '' });
 
 export const reportsQuery = (tool: ReportTool, site: Domain) =>
   serverQuery(['stats', site.name, tool], ({ panel }) => listReports(panel, tool, site));

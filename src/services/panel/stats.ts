@@ -10,7 +10,7 @@ import { api2, uapi } from './call';
 import type { PanelClient } from './client';
 import { flag, text, unixTime } from './values';
 
-type Site = Pick<Domain, 'name' | 'kind'>;
+export type Site = Pick<Domain, 'name' | 'kind'>;
 
 const addonsReply = z.object({
   addon_domains: z.array(z.object({ domain: z.string(), servername: text })),
