@@ -1,7 +1,7 @@
 /** Where a forwarder, a default address or a filter sends mail. */
 export interface MailTarget {
-  kind: 'address' | 'system' | 'fail' | 'blackhole' | 'pipe' | 'file';
-  /** The address, account, message, command or path. */
+  kind: 'address' | 'system' | 'fail' | 'blackhole' | 'pipe' | 'file' | 'folder';
+  /** The address, account, message, command, path or folder name. */
   text: string;
 }
 

@@ -224,7 +224,7 @@ test('clean-up empties Trash and Junk and removes old mail', async ({ app, sandb
 
 test('login, sending and receiving each switch off and on', async ({ app, sandbox }) => {
   const { suspended } = stored(sandbox, 'info@example.com');
-  await openEmail(app, 'bakery', 'info@example.com', 'Restrictions');
+  await openEmail(app, 'bakery', 'info@example.com', 'Allow or block');
   for (const label of ['Login', 'Sending', 'Receiving']) {
     for (const checked of [false, true]) {
       await app.press(label);

@@ -45,7 +45,7 @@ test('a failed step leaves the other done, and is repeated alone', async ({ app,
   await expect(app.text(box.password)).toBeVisible();
 
   allow();
-  await app.press('Try the rest again');
+  await app.press('Try again');
   await app.text('Sending stopped').waitFor();
   expect(box.suspended.sending).toBe(true);
   expect(sandbox.requests.filter(({ name }) => name === 'Email::passwd_pop')).toHaveLength(1);
@@ -64,14 +64,14 @@ test('a lost reply does not lose the password, nor does going back', async ({ ap
   await app.heading('Leave without the password?').waitFor();
   await app.press('Cancel');
   restore();
-  await app.press('Try the rest again');
+  await app.press('Try again');
   await app.text('New password set').waitFor();
   expect(box.password).toBe(password);
 
   await app.press('Copy new password');
   await app.text('Copied').waitFor();
   await app.press('Back');
-  await expect(app.row('Restrictions')).toContainText('Sending is off');
+  await expect(app.row('Allow or block')).toContainText('Sending is off');
 });
 
 test('a list that could not be read is never shown as clean', async ({ app, sandbox }) => {

@@ -138,6 +138,8 @@ test('removes mail from one folder alone, all of it or by age', async () => {
 
 test('says what each filter does, and deletes one', async () => {
   const { panel } = connect();
+  const [mill] = await listMailFilters(panel, 'orders@example.com');
+  expect(mill.targets).toEqual([{ kind: 'folder', text: 'Suppliers' }]);
   await deleteMailFilter(panel, 'orders@example.com', 'Flour mill');
   expect(await listMailFilters(panel, 'orders@example.com')).toEqual([
     {

@@ -29,7 +29,7 @@ test('a mailbox', async ({ app, shot }) => {
   await openEmail(app, 'bakery', 'Fullest first', 'orders@example.com');
   await app.text('212 MB in Trash and Junk').waitFor();
   await shot('detail');
-  for (const sheet of ['Change quota', 'Change password', 'Restrictions']) {
+  for (const sheet of ['Change quota', 'Change password', 'Allow or block']) {
     await app.press(sheet);
     await shot(`detail, ${sheet}`);
     await app.press('Close');
@@ -58,7 +58,7 @@ test('securing a mailbox', async ({ app, sandbox, shot }) => {
   await app.text('The alias file is locked.').waitFor();
   await shot('secure 2, in part');
   faults.forEach((undo) => undo());
-  await app.press('Try the rest again');
+  await app.press('Try again');
   await app.text('New password set').waitFor();
   await shot('secure 3, done');
   await app.role('switch', 'Receiving').scrollIntoViewIfNeeded();

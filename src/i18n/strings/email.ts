@@ -24,6 +24,7 @@ export const email = defineStrings({
       blackhole: 'Discards the mail',
       pipe: 'Runs the program %{text}',
       file: 'Saves to %{text}',
+      folder: 'Moves to the folder %{text}',
     },
     forwarders: {
       new: 'New forwarder',
@@ -48,7 +49,7 @@ export const email = defineStrings({
     },
     default: {
       title: 'Default address',
-      intro: 'What happens to mail for an address that does not exist.',
+      intro: 'For mail to addresses that do not exist.',
       empty: {
         title: 'No mail domains',
         message: 'Add a domain under Domains, and it appears here.',
@@ -119,6 +120,7 @@ export const email = defineStrings({
       blackhole: 'Descarta el correo',
       pipe: 'Ejecuta el programa %{text}',
       file: 'Guarda en %{text}',
+      folder: 'Mueve a la carpeta %{text}',
     },
     forwarders: {
       new: 'Nuevo reenvío',
@@ -143,7 +145,7 @@ export const email = defineStrings({
     },
     default: {
       title: 'Dirección por defecto',
-      intro: 'Qué pasa con el correo enviado a una dirección que no existe.',
+      intro: 'Para el correo a direcciones que no existen.',
       empty: {
         title: 'No hay dominios de correo',
         message: 'Añade un dominio en Dominios y aparecerá aquí.',

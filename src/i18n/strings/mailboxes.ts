@@ -45,7 +45,7 @@ export const mailboxes = defineStrings({
       heading: 'Mail settings for %{email}',
     },
     restrictions: {
-      title: 'Restrictions',
+      title: 'Allow or block',
       none: 'Login, sending and receiving are on',
       login: {
         label: 'Login',
@@ -105,12 +105,12 @@ export const mailboxes = defineStrings({
       review: '2 · Delete what is not yours',
       restore: '3 · Switch back on when safe',
       start: 'Secure now',
-      again: 'Try the rest again',
+      noAnswer: 'The server’s answer never arrived. Trying again is safe.',
       failed: 'Failed',
       unknown: 'Not confirmed',
       sending: {
         planned: { title: 'Stop sending', detail: 'So that no more spam goes out' },
-        done: { title: 'Sending stopped', detail: 'Step 3 switches it back on' },
+        done: { title: 'Sending stopped', detail: 'Switch it back on in step 3' },
       },
       password: {
         planned: {
@@ -186,7 +186,7 @@ export const mailboxes = defineStrings({
       heading: 'Ajustes de correo de %{email}',
     },
     restrictions: {
-      title: 'Restricciones',
+      title: 'Permitir o bloquear',
       none: 'Acceso, envío y recepción activos',
       login: {
         label: 'Inicio de sesión',
@@ -246,12 +246,12 @@ export const mailboxes = defineStrings({
       review: '2 · Elimina lo que no sea tuyo',
       restore: '3 · Reactiva cuando sea seguro',
       start: 'Proteger ahora',
-      again: 'Reintentar lo que falta',
+      noAnswer: 'La respuesta del servidor no llegó. Puedes reintentarlo sin riesgo.',
       failed: 'Falló',
       unknown: 'Sin confirmar',
       sending: {
         planned: { title: 'Detener el envío', detail: 'Para que no salga más spam' },
-        done: { title: 'Envío detenido', detail: 'Se reactiva en el paso 3' },
+        done: { title: 'Envío detenido', detail: 'Reactívalo en el paso 3' },
       },
       password: {
         planned: {

@@ -12,7 +12,8 @@ export const TARGET_LOOKS: Record<MailTarget['kind'], { icon: IconName; tone: To
   fail: { icon: 'hand-left-outline', tone: 'success' },
   blackhole: { icon: 'trash-outline', tone: 'warning' },
   pipe: { icon: 'terminal-outline', tone: 'info' },
-  file: { icon: 'folder-outline', tone: 'info' },
+  file: { icon: 'document-outline', tone: 'info' },
+  folder: { icon: 'folder-outline', tone: 'info' },
 };
 
 export const describeTarget = ({ kind, text }: MailTarget) =>

@@ -4,6 +4,7 @@ import { readMailTarget, type MailFilter, type MailTarget } from '@/domain/mailT
 
 import { uapi } from './call';
 import type { PanelClient } from './client';
+import { addressParams } from './mailboxes';
 import { text } from './values';
 
 const ruleRow = z.object({ part: text, match: text, val: text, opt: text });
@@ -22,12 +23,15 @@ function describeRule({ part, match, val, opt }: z.infer<typeof ruleRow>, isLast
   return [subject, match, val && `"${val}"`, !isLast && opt].filter(Boolean).join(' ');
 }
 
-function targetsOf({ action, dest }: z.infer<typeof actionRow>): MailTarget[] {
+function targetsOf({ action, dest }: z.infer<typeof actionRow>, email: string): MailTarget[] {
   if (action === 'finish') return [];
   if (action === 'fail') return [{ kind: action, text: dest }];
   const target = readMailTarget(dest);
   if (action === 'pipe') return [{ ...target, kind: action }];
-  return [action === 'save' && target.kind !== 'blackhole' ? { ...target, kind: 'file' } : target];
+  if (action !== 'save' || target.kind === 'blackhole') return [target];
+  const { email: user, domain } = addressParams(email);
+  const [, name] = target.text.split(`/mail/${domain}/${user}/.`);
+  return [name ? { kind: 'folder', text: name } : { ...target, kind: 'file' }];
 }
 
 export async function listMailFilters(panel: PanelClient, email: string): Promise<MailFilter[]> {
@@ -36,7 +40,7 @@ export async function listMailFilters(panel: PanelClient, email: string): Promis
     name: filtername,
     enabled: enabled !== '0',
     condition: rules.map((rule, index) => describeRule(rule, index === rules.length - 1)).join(' '),
-    targets: actions.flatMap(targetsOf),
+    targets: actions.flatMap((action) => targetsOf(action, email)),
   }));
 }
 

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { showActions } from '@/components/overlay/showActions';
 import { QueryList } from '@/components/QueryList';
 import { Row } from '@/components/Row';
@@ -73,14 +75,20 @@ function ResponderRow({ responder }: { responder: AutoResponder }) {
       icon="airplane-outline"
       tone={TONES[status]}
       title={email}
-      badges={[{ label: t(`email.responders.status.${status}`), tone: TONES[status] }]}
       detail={subject}
       onPress={edit}
       onMore={openMenu}
     >
-      <Text variant="small" color="muted">
-        {describePeriod(responder)}
-      </Text>
+      <View style={styles.period}>
+        <Badge label={t(`email.responders.status.${status}`)} tone={TONES[status]} />
+        <Text variant="detail" color="muted">
+          {describePeriod(responder)}
+        </Text>
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  period: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+});

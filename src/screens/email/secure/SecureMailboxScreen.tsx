@@ -40,7 +40,7 @@ export function SecureMailboxScreen({ route }: ScreenProps<'SecureMailbox'>) {
             <Button
               needsServer
               icon="lock-closed-outline"
-              label={t(started && !busy ? 'mailboxes.secure.again' : 'mailboxes.secure.start')}
+              label={t(started && !busy ? 'common.retry' : 'mailboxes.secure.start')}
               busy={busy}
               onPress={secure}
             />
@@ -72,7 +72,7 @@ function StepRow({ step, outcome }: { step: Step; outcome: Outcome }) {
         tone={tone}
         title={t(`mailboxes.secure.${step}.planned.title`)}
         badges={[{ label, tone }]}
-        detail={outcome.message}
+        detail={unknown ? t('mailboxes.secure.noAnswer') : outcome.message}
       />
     );
   }
