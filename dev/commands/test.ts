@@ -59,6 +59,7 @@ command(async (args) => {
   const results: (Tally & { name: string })[] = [
     await runStage('Lint', () => script('lint')),
     await runStage('Types', () => script('types')),
+    await runStage('Dead code and import cycles', () => script('tidy')),
     await runStage('Unit and integration tests', jest),
     await runStage('Android and iOS bundles', checkBundles),
     await runStage('Native projects', checkNativeProjects),

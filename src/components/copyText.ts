@@ -8,4 +8,5 @@ export async function copyText(text: string, confirmation = t('common.copied')) 
   const copied = await setStringAsync(text).catch(() => false);
   if (copied) toast.done(confirmation);
   else toast.failed(new Failure('unexpected'));
+  return copied;
 }

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { says } from '@/i18n';
 
-import { ownAddress, singleLine, wholeAddress } from './mailAddress';
-import { requiredText, wholeNumber } from './rules';
+import { ownAddress, wholeAddress } from './mailAddress';
+import { requiredText, singleLine, wholeNumber } from './rules';
 
 const MAX_INTERVAL_HOURS = 365 * 24;
 

@@ -4,8 +4,7 @@ import { says } from '@/i18n';
 import { BYTES_PER_MB } from '@/i18n/format';
 
 import type { AccountInfo } from './account';
-import { hasControlCharacter } from './file';
-import { emailAddress, hostAddress, optional, portNumber, requiredText } from './rules';
+import { emailAddress, hostAddress, optional, portNumber, singleLine } from './rules';
 
 export interface Backup {
   /** Its name in the home folder. */
@@ -33,7 +32,6 @@ const DEFAULT_PORTS: Record<Destination, string> = {
 export const portFor = (destination: Destination, typed: string) =>
   Object.values(DEFAULT_PORTS).includes(typed.trim()) ? DEFAULT_PORTS[destination] : typed;
 
-const oneLine = requiredText.refine((text) => !hasControlCharacter(text), says('rules.oneLine'));
 const unused = z.string().transform(() => null);
 const email = optional(emailAddress);
 
@@ -51,9 +49,9 @@ export const backupForm = z.discriminatedUnion('destination', [
     destination: z.enum(REMOTE_DESTINATIONS),
     host: hostAddress,
     port: portNumber,
-    user: oneLine,
+    user: singleLine,
     password: z.string().min(1, says('rules.required')),
-    directory: optional(oneLine),
+    directory: optional(singleLine),
     email,
   }),
 ]);

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { says } from '@/i18n';
 
-import { bareAddress, singleLine } from './mailAddress';
+import { bareAddress } from './mailAddress';
 import { readMailTarget, type MailTarget } from './mailTarget';
-import { emailAddress } from './rules';
+import { emailAddress, singleLine } from './rules';
 
 export interface DefaultAddress {
   domain: string;

@@ -6,6 +6,7 @@ import { BYTES_PER_MB } from '@/i18n/format';
 
 import { Failure, type FailureDetail, type FailureKind } from './failure';
 import { isEntryName, resolvePath, showName } from './remotePath';
+import { hasControlCharacter } from './rules';
 
 export const MAX_TEXT_BYTES = BYTES_PER_MB;
 export const MAX_IMAGE_BYTES = 20 * BYTES_PER_MB;
@@ -72,8 +73,6 @@ export const fileFailure = (kind: FailureKind, path: string, detail: FailureDeta
   new Failure(kind, { ...detail, values: { name: showName(path), ...detail.values } });
 
 export const isBinary = (bytes: Uint8Array) => bytes.subarray(0, BINARY_CHECK_BYTES).includes(0);
-
-export const hasControlCharacter = (text: string) => /[\0-\x1f\x7f]/.test(text);
 
 const typedText = z
   .string()

@@ -43,6 +43,3 @@ export const wholeAddress = ({ name, domain }: { name: TypedAddress; domain: str
   `${name.name}@${name.domain ?? domain}`;
 
 export const domainOf = (address: string) => address.slice(address.lastIndexOf('@') + 1);
-
-/** For text that ends up in a mail header or on a line of the server's alias file. */
-export const singleLine = requiredText.regex(/^[^\r\n]*$/, says('rules.oneLine'));

@@ -31,6 +31,14 @@ const isDomainName = (name: string) => name.includes('.') && isHostName(name);
 
 export const requiredText = z.string().trim().min(1, says('rules.required'));
 
+export const hasControlCharacter = (text: string) => /[\0-\x1f\x7f]/.test(text);
+
+/** For text that ends up in a mail header, or on a line of one of the server's files. */
+export const singleLine = requiredText.refine(
+  (text) => !hasControlCharacter(text),
+  says('rules.oneLine'),
+);
+
 export const domainName = requiredText
   .transform(cleanHostName)
   .refine(isDomainName, says('rules.domain'));

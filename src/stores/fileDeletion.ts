@@ -4,24 +4,23 @@ import { HOME, parentPath } from '@/domain/remotePath';
 import { deleteFiles, emptyFolder } from '@/services/files/deletion';
 
 import { beginFreeingSpace } from './accountQueries';
-import { changeFiles, folderQuery } from './fileQueries';
+import { dropFromListing, folderQuery, onFiles, refreshListings } from './fileQueries';
 import { correctHomeScan, scanQuery, withEmptied, withoutFiles } from './scans';
 import { patchServerData, refreshServerData } from './serverData';
 
+// A delete corrects the scan by itself, which spares the server another one.
+const removeFiles: typeof onFiles = (work) => onFiles(work).finally(refreshListings);
+
 /** Deletes files, links and empty folders, and takes them out of every list and figure at once. */
 export const deleteOnServer = (files: RemoteFile[]) =>
-  changeFiles(async (store) => {
+  removeFiles(async (store) => {
     const countFreed = beginFreeingSpace();
     const report = await deleteFiles(store, files);
     const stayed = new Set(report.failed.map(({ file }) => file.path));
     const gone = files.filter(({ path }) => !stayed.has(path));
     const gonePaths = new Set(gone.map(({ path }) => path));
-    for (const folder of new Set(gone.map(({ path }) => parentPath(path)))) {
-      patchServerData(folderQuery(folder), (listing) => ({
-        ...listing,
-        files: listing.files.filter(({ path }) => !gonePaths.has(path)),
-      }));
-    }
+    for (const folder of new Set(gone.map(({ path }) => parentPath(path))))
+      dropFromListing(folder, gonePaths);
     // What was deleted elsewhere leaves the scan too, which is not read again by itself.
     const missing = report.failed.filter(({ failure }) => failedWith(failure, 'notFound'));
     correctHomeScan((scan) => withoutFiles(scan, [...gone, ...missing.map(({ file }) => file)]));
@@ -30,7 +29,7 @@ export const deleteOnServer = (files: RemoteFile[]) =>
   });
 
 export const emptyOnServer = (path: string, options: Parameters<typeof emptyFolder>[2] = {}) =>
-  changeFiles(async (store) => {
+  removeFiles(async (store) => {
     const { measured } = options;
     const countFreed = beginFreeingSpace();
     const report = await emptyFolder(store, path, options);

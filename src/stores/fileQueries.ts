@@ -5,6 +5,7 @@ import type { FileStore } from '@/services/files/fileStore';
 
 import { accountQuery } from './accountQueries';
 import { queryClient } from './queryClient';
+import { allScans } from './scans';
 import { onServer, patchServerData, refreshServerData, serverQuery } from './serverData';
 
 export const allFolders = { key: ['folder'] };
@@ -16,9 +17,14 @@ export const folderQuery = (path: string) =>
 export const onFiles = <T>(work: (store: FileStore) => Promise<T>) =>
   onServer(async ({ files }) => work(await files.store()));
 
-export const refreshFiles = () => void refreshServerData([allFolders, accountQuery]);
+export const refreshListings = () => void refreshServerData([allFolders, accountQuery]);
 
-/** Listings and disk figures are read again even on failure, since the change may have happened. */
+export function refreshFiles() {
+  refreshListings();
+  void refreshServerData([allScans]);
+}
+
+/** Listings, scans and disk figures are read again even on failure, since the change may have happened. */
 export const changeFiles = <T>(change: (store: FileStore) => Promise<T>) =>
   onFiles(change).finally(refreshFiles);
 

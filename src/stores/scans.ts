@@ -15,9 +15,11 @@ type Amount = Pick<FolderUsage, 'bytes' | 'files' | 'folders'>;
 // A running scan has already counted what is deleted from its lists meanwhile.
 let sinceHomeScanBegan: ((scan: Scan) => Scan)[] = [];
 
+export const allScans = { key: ['scan'] };
+
 /** `begin` is called at the start of each scan, for its signal and its progress. */
 export const scanQuery = (folder: string, begin?: () => Parameters<typeof scanTree>[2]) =>
-  serverQuery(['scan', folder], async ({ files }): Promise<Scan> => {
+  serverQuery([...allScans.key, folder], async ({ files }): Promise<Scan> => {
     const options = begin?.();
     const corrections: typeof sinceHomeScanBegan = [];
     if (folder === HOME) sinceHomeScanBegan = corrections;

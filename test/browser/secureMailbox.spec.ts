@@ -90,3 +90,17 @@ test('a list that could not be read is never shown as clean', async ({ app, sand
   await app.press('Filters could not be checked');
   await expect(app.text('No filters')).toBeVisible();
 });
+
+test('a copy that failed does not count as keeping the password', async ({ app, page }) => {
+  await open(app);
+  await app.press('Secure now');
+  await app.text('New password set').waitFor();
+  await page.evaluate(`
+    navigator.clipboard.writeText = () => Promise.reject(new Error('denied'));
+    document.execCommand = () => { throw new Error('denied'); };
+    true`);
+  await app.press('Copy new password');
+  await app.text('Something unexpected went wrong').waitFor();
+  await app.press('Back');
+  await expect(app.heading('Leave without the password?')).toBeVisible();
+});

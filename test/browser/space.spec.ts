@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import { writeTree } from '@dev/sandbox/disk';
 
 import type { App } from './support/app';
-import { diskOf } from './support/fileManager';
+import { choose, diskOf } from './support/fileManager';
 import { expect, test } from './support/fixtures';
 import { openFreeUpSpace, scanHomeOnly } from './support/freeUpSpace';
 
@@ -148,4 +148,21 @@ test('mail leads to the mailboxes, and a folder opens in Files', async ({ app })
   await app.press('logs');
   await app.press('Open in Files');
   await expect(app.row('example.com-Dec-2026.gz')).toBeVisible();
+});
+
+test('a file renamed in Files is ranked under its new name', async ({ app, sandbox }) => {
+  writeTree(sandbox.accounts.bakery, { 'exports/old.zip': { megabytes: 3000 } });
+  await app.open('bakery');
+  await openFreeUpSpace(app);
+  await app.press('Folders');
+  await app.press('exports');
+  await app.press('Open in Files');
+  await choose(app, 'old.zip', 'Rename');
+  await app.fill('Name', 'kept.zip');
+  await app.press('Rename');
+  await app.row('kept.zip').waitFor();
+  await app.press('Back');
+  await app.press('Largest files');
+  await expect(app.row('kept.zip')).toBeVisible();
+  await expect(app.row('old.zip')).toHaveCount(0);
 });

@@ -9,6 +9,7 @@ import type { SandboxAccount } from '@dev/sandbox/account';
 import type { AccountName } from '@dev/sandbox/logins';
 
 import { undocumentedRequests } from './evidence';
+import { profileFor } from './profileFor';
 
 type Overrides = Partial<Omit<ConnectionOptions, 'address' | 'secrets'>> & {
   address?: Partial<ServerAddress>;
@@ -34,31 +35,19 @@ export function withSandbox(options?: SandboxOptions) {
 
   /** The app's own connection, with the sandbox's certificate already trusted. */
   function connect(who: AccountName | SandboxAccount = 'bakery', overrides: Overrides = {}) {
-    const { username, authMode, password, token } =
-      typeof who === 'string' ? sandbox.accounts[who] : who;
-    const { host, panelPort, fingerprint } = sandbox;
-    // Nothing listens on port 1, as on a host with FTP off.
-    const ftpPort = sandbox.ftpPort ?? 1;
-    const address: ServerAddress = {
-      host,
-      panelPort,
-      username,
-      authMode,
-      ftpHost: null,
-      ftpPort,
-      ftpPassive: true,
-      ftpTls: true,
-      fileRoute: null,
-      ...overrides.address,
-    };
-    const secret = address.authMode === 'token' ? token : password;
+    const account = typeof who === 'string' ? sandbox.accounts[who] : who;
+    const usual = profileFor(sandbox, account);
+    const address = { ...usual, ...overrides.address };
+    const { host, fingerprint } = sandbox;
     const connection = openConnection({
       network: nodeNetwork({ ca: sandbox.ca }),
       randomBytes,
-      trust: memoryTrust([panelPort, ftpPort].map((port) => ({ host, port, fingerprint }))),
+      trust: memoryTrust(
+        [usual.panelPort, usual.ftpPort].map((port) => ({ host, port, fingerprint })),
+      ),
       ...overrides,
       address,
-      secrets: { secret, ftpPassword: null, ...overrides.secrets },
+      secrets: { secret: account[address.authMode], ftpPassword: null, ...overrides.secrets },
     });
     open.push(connection);
     return connection;

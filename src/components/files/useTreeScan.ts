@@ -9,9 +9,12 @@ import { useCancellable } from './useCancellable';
 
 /**
  * Measures a folder. `data` fills in while the scan runs, and `stop` keeps what it has found.
- * A scan costs the server much, so a finished one is not repeated unasked within `keptMs`.
+ * A scan costs the server much, so a finished one is kept for `keptMs`, or until files change.
  */
-export function useTreeScan(folder: string, { keptMs }: { keptMs: number }) {
+export function useTreeScan(
+  folder: string,
+  { keptMs, enabled }: { keptMs: number; enabled?: boolean },
+) {
   const job = useCancellable();
   const [soFar, setSoFar] = useState<Scan>();
 
@@ -20,6 +23,7 @@ export function useTreeScan(folder: string, { keptMs }: { keptMs: number }) {
     return { signal: job.begin(), onProgress: setSoFar };
   });
   const { data, error, dataUpdatedAt, refetch, isFetching } = useServerQuery(query, {
+    enabled,
     staleTime: Infinity,
     gcTime: keptMs,
     structuralSharing: false,

@@ -10,7 +10,7 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 /** The screens of one section, by route name. */
 export type ScreensOf<SectionRoutes> = {
-  [Name in keyof SectionRoutes & keyof Routes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof SectionRoutes & keyof Routes]: ComponentType<ScreenProps<Name>>;
 };
 
 /** Opens a tabbed screen, on one of its tabs if named. */

@@ -6,19 +6,17 @@ import { Section } from '@/components/Section';
 import { StaleBanner } from '@/components/state/QueryState';
 import { UsageSummary } from '@/components/UsageSummary';
 import { useAccountInfo } from '@/hooks/useAccountInfo';
+import { useFeatures } from '@/hooks/useFeatures';
 import { useOpenProfile } from '@/hooks/useOpenProfile';
-import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
-import { featuresQuery } from '@/stores/accountQueries';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const profile = useOpenProfile();
   const account = useAccountInfo();
   const info = account.data;
-  const features = useServerQuery(featuresQuery).data;
+  const allows = useFeatures();
   const ifOff = (feature: string) =>
-    features?.[feature] === false &&
-    ({ tone: 'neutral', detail: t('dashboard.offByHost') } as const);
+    !allows(feature) && ({ tone: 'neutral', detail: t('dashboard.offByHost') } as const);
 
   return (
     <Screen title={t('dashboard.sections.Account')}>

@@ -7,18 +7,18 @@ import { QueryList } from '@/components/QueryList';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/screen/Screen';
 import { expiryOf, type SiteCertificate } from '@/domain/siteCertificate';
+import { useFeatures } from '@/hooks/useFeatures';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { formatDate, formatDateTime } from '@/i18n/format';
 import { startRenewal } from '@/services/panel/siteCertificates';
-import { featuresQuery } from '@/stores/accountQueries';
 import { changeServer } from '@/stores/serverData';
 import { toast } from '@/stores/toasts';
 
 import { siteCertificatesQuery } from './queries';
 
 export function SiteCertificatesScreen() {
-  const canRenew = useServerQuery(featuresQuery).data?.autossl !== false;
+  const canRenew = useFeatures()('autossl');
   return (
     <Screen title={t('account.certificates.title')}>
       <QueryList

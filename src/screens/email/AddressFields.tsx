@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { Bound } from '@/components/form/Field';
 import { Select } from '@/components/form/Select';
 import { TextField } from '@/components/form/TextField';
-import { optionsOf } from '@/components/overlay/pickOption';
+import { domainOptions } from '@/domain/domain';
 import { readTypedAddress } from '@/domain/mailAddress';
 import { t } from '@/i18n';
 
@@ -43,7 +43,7 @@ export function AddressFields<Values extends FieldValues, Clean>(props: Props<Va
       {domains.length > 1 && (
         <Select
           label={t('common.domain')}
-          options={optionsOf(domains)}
+          options={domainOptions(domains)}
           value={picked.value}
           onChange={pick}
         />

@@ -1,5 +1,6 @@
 import { TabbedScreen } from '@/components/screen/TabbedScreen';
 import { FORWARDER_FEATURES } from '@/domain/forwarder';
+import { useFeatures } from '@/hooks/useFeatures';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 
@@ -8,7 +9,6 @@ import { DefaultAddressTab } from './defaultAddress/DefaultAddressTab';
 import { ForwardersTab } from './forwarders/ForwardersTab';
 import { MailboxesTab } from './mailboxes/MailboxesTab';
 import { mailDomainsQuery, quotaCapQuery } from './queries';
-import { useFeatures } from './useFeatures';
 
 const TABS = [
   { name: 'Mailboxes', icon: 'mail', component: MailboxesTab, features: ['popaccts'] },

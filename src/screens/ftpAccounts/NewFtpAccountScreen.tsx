@@ -9,8 +9,8 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { PasswordField } from '@/components/form/PasswordField';
 import { QuotaField } from '@/components/form/QuotaField';
 import { TextField } from '@/components/form/TextField';
-import { optionsOf } from '@/components/overlay/pickOption';
 import { AwaitData } from '@/components/screen/AwaitData';
+import { domainOptions } from '@/domain/domain';
 import { newFtpAccountForm, suggestedFolder, type FtpAccount } from '@/domain/ftpAccount';
 import { HOME, resolvePath } from '@/domain/remotePath';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -75,7 +75,7 @@ function NewAccountForm({ domains }: { domains: string[] }) {
         control={control}
         name="domain"
         label={t('common.domain')}
-        options={optionsOf(domains.filter((name) => !name.startsWith('*')))}
+        options={domainOptions(domains)}
       />
       <PasswordField
         isNew

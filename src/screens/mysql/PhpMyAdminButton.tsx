@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { phpMyAdminPath } from '@/domain/mysql';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useFeatures } from '@/hooks/useFeatures';
 import { t } from '@/i18n';
-import { featuresQuery } from '@/stores/accountQueries';
 
 export function PhpMyAdminButton({ database }: { database?: string }) {
   const navigation = useNavigation();
-  if (useServerQuery(featuresQuery).data?.phpmyadmin === false) return null;
+  if (!useFeatures()('phpmyadmin')) return null;
   return (
     <Button
       needsServer

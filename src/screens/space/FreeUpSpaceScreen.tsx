@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,7 +41,7 @@ function noteOn({ stopped, incomplete }: Scan, running: boolean): HeaderProps['n
 export function FreeUpSpaceScreen({ navigation }: ScreenProps<'FreeUpSpace'>) {
   const online = useOnline();
   const quotaBanner = useQuotaBanner();
-  const scan = useTreeScan(HOME, { keptMs: SCAN_KEPT_MS });
+  const scan = useTreeScan(HOME, { keptMs: SCAN_KEPT_MS, enabled: useIsFocused() });
   const list = useRankedRows(scan.data, scan.running);
   const { rows, ranking } = list;
   const [ticked, setTicked] = useState<string[]>([]);

@@ -1,10 +1,9 @@
 import { Fragment, useState, type ReactNode } from 'react';
 
 import { Select } from '@/components/form/Select';
-import { optionsOf } from '@/components/overlay/pickOption';
 import { AwaitData } from '@/components/screen/AwaitData';
 import { Screen } from '@/components/screen/Screen';
-import type { Domain } from '@/domain/domain';
+import { readableName, type Domain } from '@/domain/domain';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { domainsQuery } from '@/stores/accountQueries';
@@ -27,7 +26,7 @@ export function SiteScreen({ title, domain, children }: Props) {
         const sites = domains.filter(({ kind }) => kind !== 'parked');
         const site = sites.find(({ name }) => name === chosen) ?? sites[0];
         if (!site) return null;
-        const options = optionsOf(sites.map(({ name }) => name));
+        const options = sites.map(({ name }) => ({ value: name, label: readableName(name) }));
         const picker = (
           <Select
             label={t('common.domain')}
@@ -37,7 +36,7 @@ export function SiteScreen({ title, domain, children }: Props) {
           />
         );
         return (
-          <Screen title={title} note={{ text: site.name }}>
+          <Screen title={title} note={{ text: readableName(site.name) }}>
             <Fragment key={site.name}>{children(site, sites.length > 1 ? picker : null)}</Fragment>
           </Screen>
         );

@@ -10,9 +10,8 @@ import { Notice } from '@/components/state/Notice';
 import { NoData, StaleBanner } from '@/components/state/QueryState';
 import type { Domain } from '@/domain/domain';
 import { useAccountInfo } from '@/hooks/useAccountInfo';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useFeatures } from '@/hooks/useFeatures';
 import { t } from '@/i18n';
-import { featuresQuery } from '@/stores/accountQueries';
 import { refreshServerData } from '@/stores/serverData';
 
 import { allStatsOf, useVisitors } from './queries';
@@ -34,12 +33,12 @@ export function StatsScreen() {
 
 function SiteStats({ site, picker }: { site: Domain; picker: ReactNode }) {
   const navigation = useNavigation();
-  const features = useServerQuery(featuresQuery).data;
-  const tools = TOOLS.filter((tool) => features?.[tool] !== false);
+  const allows = useFeatures();
+  const tools = TOOLS.filter(allows);
   return (
     <Body onRefresh={() => refreshServerData([allStatsOf(site)])}>
       {picker}
-      {features?.lastvisits !== false && <LatestTraffic site={site} />}
+      {allows('lastvisits') && <LatestTraffic site={site} />}
       <Row
         icon="bug-outline"
         tone="danger"

@@ -1,5 +1,5 @@
 import { type Failure, failedWith } from '@/domain/failure';
-import { fileFailure, hasControlCharacter, type Listing, type RemoteFile } from '@/domain/file';
+import { fileFailure, type Listing, type RemoteFile } from '@/domain/file';
 import {
   fromServerPath,
   hasRawBytes,
@@ -10,9 +10,11 @@ import {
   showName,
   toServerPath,
 } from '@/domain/remotePath';
+import { hasControlCharacter } from '@/domain/rules';
 
+import { readHome } from '../panel/account';
 import { type PanelClient, unlessRefused } from '../panel/client';
-import { describeFile, type FileRow, listFiles, readHome } from '../panel/fileman';
+import { describeFile, type FileRow, listFiles } from '../panel/fileman';
 
 // The panel can report a link to a folder as a folder. These two are links on every account.
 const STANDARD_LINKS = new Set(['/www', '/access-logs']);

@@ -1,4 +1,4 @@
-import { hasControlCharacter } from '@/domain/file';
+import { hasControlCharacter } from '@/domain/rules';
 import { pathFromBytes } from '@/domain/remotePath';
 
 import type { Reply } from './replies';

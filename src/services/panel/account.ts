@@ -81,7 +81,8 @@ export async function verifyLogin(panel: PanelClient): Promise<void> {
 /** The home folder's absolute path on the server. */
 export async function readHome(panel: PanelClient): Promise<string> {
   const call = uapi('Variables::get_user_information', { name: 'home' });
-  return (await panel.read(call, z.object({ home: z.string().startsWith('/') }))).home;
+  const { home } = await panel.read(call, z.object({ home: z.string().regex(/^\/./) }));
+  return home.replace(/\/$/, '');
 }
 
 /** Only an explicit false means that the host switched a feature off. */

@@ -27,12 +27,6 @@ const row = z.object({
 
 export type FileRow = z.infer<typeof row>;
 
-export async function readHome(panel: PanelClient): Promise<string> {
-  const call = uapi('Variables::get_user_information', { name: 'home' });
-  const { home } = await panel.read(call, z.object({ home: z.string().regex(/^\/./) }));
-  return home.replace(/\/$/, '');
-}
-
 export const listFiles = (panel: PanelClient, dir: string) =>
   panel.read(uapi('Fileman::list_files', { dir, show_hidden: true }), z.array(row));
 

@@ -5,10 +5,11 @@ import type { Language } from '@/i18n';
 import { createStorage } from '@/services/storage';
 import type { Preview } from '@dev/preview/server';
 import type { Sandbox } from '@dev/sandbox';
-import type { AccountName } from '@dev/sandbox/logins';
+import { logins, type AccountName } from '@dev/sandbox/logins';
+import { profileFor } from '@test/support/profileFor';
 
 import { createLocators } from './locators';
-import { pinSandbox, profileFor, secretFor } from './profiles';
+import { pinSandbox, secretFor } from './profiles';
 
 export interface Seed extends Partial<Profile> {
   /** Uses the panel port whose certificate is valid, and so the system's HTTPS. */
@@ -40,7 +41,7 @@ export function createApp(page: Page, sandbox: Sandbox, preview: Preview, langua
   async function seed(name: AccountName, options: Seed = {}): Promise<Profile> {
     const { trustedPort, pinned = true, language: chosen, ...changes } = options;
     const panelPort = trustedPort ? sandbox.trustedPort : sandbox.panelPort;
-    const profile = profileFor(sandbox, name, { panelPort, ...changes });
+    const profile = profileFor(sandbox, logins[name], { panelPort, ...changes });
 
     // Any page of the app's origin gives its storage; this one runs none of its code.
     await page.goto(`${preview.url}/metadata.json`);

@@ -1,38 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { TrustRecords } from '@/domain/certificate';
 import type { Profile } from '@/domain/profile';
 import { readCertificate } from '@/services/transport/readCertificate';
 import { nodeNetwork } from '@dev/nodeNetwork';
 import type { Sandbox } from '@dev/sandbox';
-import { logins, type AccountName } from '@dev/sandbox/logins';
-
-export function profileFor(
-  sandbox: Sandbox,
-  name: AccountName,
-  changes: Partial<Profile>,
-): Profile {
-  const { label, username, authMode } = logins[name];
-  return {
-    id: randomUUID(),
-    label,
-    username,
-    authMode,
-    host: sandbox.host,
-    panelPort: sandbox.panelPort,
-    // Nothing listens on port 1, as on a host with FTP off.
-    ftpPort: sandbox.ftpPort ?? 1,
-    ftpHost: null,
-    ftpPassive: true,
-    ftpTls: true,
-    fileRoute: null,
-    rememberSecret: true,
-    providerEmail: null,
-    lastUsedAt: null,
-    createdAt: new Date(),
-    ...changes,
-  };
-}
+import type { AccountName } from '@dev/sandbox/logins';
 
 export function secretFor({ accounts }: Sandbox, { username, authMode }: Profile): string {
   return accounts[username as AccountName][authMode];

@@ -45,5 +45,3 @@ export const test = browserTest.extend<{ shot: (name: string) => Promise<void> }
     });
   },
 });
-
-export { expect };

@@ -4,19 +4,19 @@ import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/form/choiceFields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { optionsOf } from '@/components/overlay/pickOption';
 import { AwaitData } from '@/components/screen/AwaitData';
 import type { ScreenProps } from '@/components/screen/routes';
+import { domainOptions } from '@/domain/domain';
 import { FORWARDER_FEATURES, newForwarderForm } from '@/domain/forwarder';
 import { readTypedAddress } from '@/domain/mailAddress';
 import { useAppForm } from '@/hooks/useAppForm';
+import { useFeatures } from '@/hooks/useFeatures';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { toast } from '@/stores/toasts';
 
 import { AddressFields } from '../AddressFields';
 import { mailDomainsQuery } from '../queries';
-import { useFeatures } from '../useFeatures';
 import { addForwarding } from './changes';
 
 export function NewForwarderScreen({ route }: ScreenProps<'NewForwarder'>) {
@@ -93,7 +93,7 @@ function ForwarderForm({ domains, source = '' }: { domains: string[]; source?: s
             control={control}
             name="domain"
             label={t('common.domain')}
-            options={optionsOf(domains)}
+            options={domainOptions(domains)}
           />
           <TextField
             control={control}

@@ -13,13 +13,13 @@ import { ItemBody } from '@/components/state/QueryState';
 import { UsageSummary } from '@/components/UsageSummary';
 import type { Mailbox } from '@/domain/mailbox';
 import { disposableFolders, totalOf } from '@/domain/mailFolder';
+import { useFeatures } from '@/hooks/useFeatures';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { t } from '@/i18n';
 import { formatBytes, formatQuota } from '@/i18n/format';
 import { mailboxesQuery } from '@/stores/accountQueries';
 
 import { mailFoldersQuery, quotaCapQuery } from '../queries';
-import { useFeatures } from '../useFeatures';
 import { RestrictionsRow } from './AccessSwitches';
 import { setPassword, setQuota } from './changes';
 import { confirmMailboxDeletion } from './confirmMailboxDeletion';

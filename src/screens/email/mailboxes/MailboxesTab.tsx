@@ -3,10 +3,11 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { BadgeProps } from '@/components/Badge';
 import { Meter, usageTone } from '@/components/Meter';
-import { optionsOf, pickOption } from '@/components/overlay/pickOption';
+import { pickOption } from '@/components/overlay/pickOption';
 import { Pill, Pills } from '@/components/Pills';
 import { QueryList } from '@/components/QueryList';
 import { Row } from '@/components/Row';
+import { domainOptions } from '@/domain/domain';
 import { mailboxShare, mailboxViews, restrictionsOf, type Mailbox } from '@/domain/mailbox';
 import { fullness } from '@/domain/usage';
 import { useServerQuery } from '@/hooks/useServerQuery';
@@ -33,7 +34,7 @@ export function MailboxesTab() {
   );
 
   async function pickDomain() {
-    const options = [{ value: '', label: t('mailboxes.allDomains') }, ...optionsOf(domains)];
+    const options = [{ value: '', label: t('mailboxes.allDomains') }, ...domainOptions(domains)];
     setDomain((await pickOption({ title: t('common.domain'), options, value: domain })) ?? domain);
   }
 

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useFeatures } from '@/hooks/useFeatures';
 import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
-
-import { useFeatures } from '../useFeatures';
 
 /** The props of a button that opens webmail, or null where the host has it switched off. */
 export function useWebmail(email: string) {

@@ -23,8 +23,7 @@ export function NewPasswordCard({ password, confirmed }: { password: string; con
   });
 
   async function copy() {
-    await copyText(password);
-    setCopied(true);
+    if (await copyText(password)) setCopied(true);
   }
 
   return (

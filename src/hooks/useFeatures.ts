@@ -1,5 +1,6 @@
-import { useServerQuery } from '@/hooks/useServerQuery';
 import { featuresQuery } from '@/stores/accountQueries';
+
+import { useServerQuery } from './useServerQuery';
 
 /** Tells whether the host allows a feature. Only an explicit "off" counts against it. */
 export function useFeatures() {
