@@ -13,6 +13,8 @@ export interface ButtonProps {
   variant?: 'filled' | 'tinted' | 'plain';
   tone?: Tone;
   icon?: IconName;
+  /** Shows the icon alone. */
+  compact?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Disables it while offline. */
@@ -42,16 +44,24 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor }, disabled && styles.disabled, props.style]}
+      style={[
+        styles.button,
+        { backgroundColor },
+        props.compact && styles.compact,
+        disabled && styles.disabled,
+        props.style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={inkColor(palette, ink)} />
       ) : (
         icon && <Icon name={icon} size={18} color={ink} />
       )}
-      <Text variant="label" color={ink} centered>
-        {label}
-      </Text>
+      {!props.compact && (
+        <Text variant="label" color={ink} centered>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -67,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: radius.card,
   },
+  compact: { paddingHorizontal: 0 },
   disabled: { opacity: 0.5 },
 });

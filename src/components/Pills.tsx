@@ -107,5 +107,5 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.well,
   },
-  selected: { borderColor: 'transparent', backgroundColor: palette.tones.accent.tint },
+  selected: { borderColor: palette.tones.accent.hue, backgroundColor: palette.tones.accent.tint },
 }));

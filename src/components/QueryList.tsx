@@ -56,7 +56,7 @@ export function QueryList<T>(props: Props<T>) {
   if (!data) {
     return (
       <Body onRefresh={query.refetch}>
-        <NoData query={query} />
+        <NoData isList query={query} />
       </Body>
     );
   }

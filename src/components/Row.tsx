@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme';
@@ -42,6 +43,7 @@ interface Props {
 export function Row(props: Props) {
   const { title, detail, icon, mono, lines = 2, checked, value, children, onPress, onMore } = props;
   const disabled = !useOnline() && props.needsServer;
+  const isNarrow = useIsNarrow();
   const isCheckbox = checked !== undefined;
   const control = onMore ? (
     <IconButton
@@ -53,7 +55,7 @@ export function Row(props: Props) {
   ) : (
     props.control
   );
-  const bodyStyle = [styles.body, !!control && styles.beforeControl];
+  const bodyStyle = [styles.body, isNarrow && styles.narrow, !!control && styles.beforeControl];
 
   const content = (
     <>
@@ -121,6 +123,7 @@ export function Row(props: Props) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+  narrow: { gap: 8, paddingLeft: 10, paddingRight: 8 },
   beforeControl: { paddingRight: 0 },
   control: { paddingRight: 4 },
   texts: { flex: 1, gap: 2 },

@@ -10,7 +10,7 @@ import { Gradient } from './Gradient';
 import { Meter } from './Meter';
 import { Text } from './Text';
 
-/** The gradient card that opens the page of anything with a quota. */
+/** The gradient card that opens the page of anything that takes space. */
 export function UsageSummary({
   name,
   usedMB,
@@ -18,7 +18,8 @@ export function UsageSummary({
 }: {
   name: string;
   usedMB: number;
-  quotaMB: number | null;
+  /** Null is unlimited. Left out where there is no quota to speak of. */
+  quotaMB?: number | null;
 }) {
   return (
     <Gradient kind={useOnline() ? 'summary' : 'offline'} style={styles.card}>
@@ -29,13 +30,15 @@ export function UsageSummary({
         <Text variant="figure" color="onFill">
           {formatMegabytes(usedMB)}
         </Text>
-        <Text color="onFill">
-          {quotaMB === null
-            ? t('common.noLimit')
-            : t('common.ofLimit', { limit: formatMegabytes(quotaMB) })}
-        </Text>
+        {quotaMB !== undefined && (
+          <Text color="onFill">
+            {quotaMB === null
+              ? t('common.noLimit')
+              : t('common.ofLimit', { limit: formatMegabytes(quotaMB) })}
+          </Text>
+        )}
       </View>
-      {quotaMB !== null && <Meter share={shareUsed(usedMB, quotaMB)} onGradient />}
+      {!!quotaMB && <Meter share={shareUsed(usedMB, quotaMB)} onGradient />}
     </Gradient>
   );
 }

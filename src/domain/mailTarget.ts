@@ -5,11 +5,19 @@ export interface MailTarget {
   text: string;
 }
 
+/** In the server's own terms, such as "subject", "contains", "invoice" and "or". */
+export interface FilterCondition {
+  part: string;
+  comparison: string;
+  value: string;
+  /** Joins it to the next condition. */
+  joiner: string;
+}
+
 export interface MailFilter {
   name: string;
   enabled: boolean;
-  /** In the server's own terms, such as `subject contains "invoice"`. */
-  condition: string;
+  conditions: FilterCondition[];
   targets: MailTarget[];
 }
 

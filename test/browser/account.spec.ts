@@ -41,6 +41,22 @@ test('the stored secret follows a new password, exactly as typed', async ({ app,
   expect(refusedLogins(sandbox)).toEqual([]);
 });
 
+test('a generated password needs no retyping, and its toast leaves the header in sight', async ({
+  app,
+  sandbox,
+}) => {
+  await openPage(app, 'bakery', 'Change password');
+  await app.fill('Current password', logins.bakery.password);
+  await app.press('Generate');
+  const generated = await app.field('New password').inputValue();
+  await app.press('Change password');
+  const toast = await app.text('Password changed').boundingBox();
+  expect(sandbox.accounts.bakery.password).toBe(generated);
+  const back = await app.button('Back').boundingBox();
+  expect(toast.y).toBeGreaterThan(back.y + back.height);
+  await expect(app.text('Password changed')).toBeInViewport();
+});
+
 test('a token stays untouched by a new password', async ({ app, sandbox }) => {
   await openPage(app, 'club', 'Change password');
   await changePassword(app, logins.club.password);

@@ -104,3 +104,16 @@ test('a copy that failed does not count as keeping the password', async ({ app, 
   await app.press('Back');
   await expect(app.heading('Leave without the password?')).toBeVisible();
 });
+
+for (const [language, words] of [
+  ['en', 'subject contains "invoice" or body contains "IBAN"'],
+  ['es', 'asunto contiene "invoice" o cuerpo contiene "IBAN"'],
+] as const) {
+  test(`a filter's conditions are worded in ${language}`, async ({ app, page }) => {
+    await app.open('bakery', { language });
+    await app.section('Email');
+    await app.press(email);
+    await app.press('Secure this mailbox');
+    await expect(page.getByText(words)).toBeVisible();
+  });
+}

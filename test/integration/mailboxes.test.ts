@@ -145,7 +145,10 @@ test('says what each filter does, and deletes one', async () => {
     {
       name: 'sync',
       enabled: true,
-      condition: 'subject contains "invoice" or body contains "IBAN"',
+      conditions: [
+        { part: 'subject', comparison: 'contains', value: 'invoice', joiner: 'or' },
+        { part: 'body', comparison: 'contains', value: 'IBAN', joiner: 'or' },
+      ],
       targets: [
         { kind: 'address', text: 'x9k2@freemail.example' },
         { kind: 'blackhole', text: '' },

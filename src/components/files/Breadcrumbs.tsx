@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
     paddingLeft: GUTTER - HOME_PADDING,
     paddingRight: GUTTER,
   },
@@ -84,5 +83,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
   },
   home: { paddingHorizontal: HOME_PADDING },
-  note: { flexShrink: 0 },
+  note: { flexShrink: 0, marginLeft: 8 },
 });

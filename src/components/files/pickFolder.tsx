@@ -68,7 +68,7 @@ function FolderSheet({ title, start, answer }: Request & { answer: (path?: strin
         />
       ) : (
         <Body>
-          <NoData query={query} />
+          <NoData isList query={query} />
         </Body>
       )}
     </Sheet>

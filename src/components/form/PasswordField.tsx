@@ -12,16 +12,24 @@ import { copyText } from '../copyText';
 import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-/** `isNew` adds Generate and Copy, for a password that is being chosen. */
+interface Props {
+  /** Adds Generate and Copy, for a password that is being chosen. */
+  isNew?: boolean;
+  onGenerated?: (password: string) => void;
+}
+
 export function PasswordField<Values extends FieldValues, Clean>({
   isNew,
+  onGenerated,
   ...props
-}: TextFieldProps<Values, Clean> & { isNew?: boolean }) {
+}: TextFieldProps<Values, Clean> & Props) {
   const { value, onChange } = useController({ control: props.control, name: props.name }).field;
   const [revealed, setRevealed] = useState(false);
 
   function generate() {
-    onChange(generatePassword(randomBytes));
+    const password = generatePassword(randomBytes);
+    onChange(password);
+    onGenerated?.(password);
     setRevealed(true);
   }
 

@@ -2,7 +2,8 @@ import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToasts, type ToastMessage } from '@/stores/toasts';
@@ -17,7 +18,11 @@ const LOOKS = {
   danger: { icon: 'alert-circle', duration: 7000 },
 } as const;
 
-// A toast lies over the header, whose buttons must keep working.
+// Clear of a tab bar with its floating button, and of the bar that rides on the keyboard.
+const ABOVE_BARS = 138;
+const ABOVE_KEYBOARD = 84;
+
+// What lies under a toast must keep working.
 const Untouchable = ({ children }: { children: ReactNode }) => (
   <View style={[styles.untouchable, Platform.OS === 'web' && styles.flat]}>{children}</View>
 );
@@ -42,7 +47,7 @@ function LatestToast() {
     if (!latest) return;
     AccessibilityInfo.announceForAccessibility(latest.text);
     const id = show({
-      placement: 'top',
+      placement: 'bottom',
       duration: LOOKS[latest.tone].duration,
       render: () => <Toast {...latest} />,
     });
@@ -52,16 +57,19 @@ function LatestToast() {
 }
 
 function Toast({ tone, text }: ToastMessage) {
-  const backgroundColor = usePalette().tones[tone].fill;
-  const width = Math.min(480, useWindowDimensions().width - 2 * GUTTER);
-  const { top } = useSafeAreaInsets();
-  // The library keeps clear of the status bar on iOS only.
-  const marginTop = 14 + (Platform.OS === 'android' ? top : 0);
+  const { tones, shade } = usePalette();
+  const colors = { backgroundColor: tones[tone].fill, boxShadow: `0 4px 16px ${shade}` };
+  const maxWidth = Math.min(480, useWindowDimensions().width - 2 * GUTTER);
+  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const lift = Math.max(bottom + ABOVE_BARS, keyboard + ABOVE_KEYBOARD);
+  // The library keeps clear of the home bar on iOS only.
+  const marginBottom = lift - (Platform.OS === 'ios' ? bottom : 0);
   return (
     <Animated.View
       role="status"
-      entering={FadeInUp}
-      style={[styles.toast, { backgroundColor, width, marginTop }]}
+      entering={FadeInDown}
+      style={[styles.toast, colors, { maxWidth, marginBottom }]}
     >
       <Icon name={LOOKS[tone].icon} color="onFill" />
       <Text variant="label" color="onFill" numberOfLines={8}>
@@ -74,7 +82,7 @@ function Toast({ tone, text }: ToastMessage) {
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   // In a browser the library's own frame takes clicks, unless it has no height.
-  flat: { height: 0 },
+  flat: { height: 0, justifyContent: 'flex-end' },
   toast: {
     minHeight: 48,
     flexDirection: 'row',

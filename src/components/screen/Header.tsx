@@ -24,6 +24,8 @@ export function Header({ title, note, actions, onBack }: HeaderProps) {
   const navigation = useNavigation();
   const subtitle = [useOpenProfile()?.label, note?.text].filter(Boolean).join(' · ');
   const isFirst = onBack === null;
+  // A file's name would break at any letter, and its ending says the most.
+  const isOneWord = !title.includes(' ');
   return (
     <View style={styles.header}>
       {!isFirst && (
@@ -37,7 +39,8 @@ export function Header({ title, note, actions, onBack }: HeaderProps) {
         <Text
           role="heading"
           variant={isFirst ? 'figure' : 'title'}
-          numberOfLines={2}
+          numberOfLines={isOneWord ? 1 : 2}
+          ellipsizeMode={isOneWord ? 'middle' : 'tail'}
           maxFontSizeMultiplier={1.4}
         >
           {title}

@@ -43,6 +43,8 @@ export function TabbedScreen({ tabs, ...header }: HeaderProps & { tabs: Tab[] })
 // Tabs take the width of their labels: equal ones would cut "Auto-responders" short.
 function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const styles = useStyles();
+  // Where room is short, labels of several words give way, so that no word is split.
+  const canWrap = tabs.map(({ label }) => /[ -]/.test(label));
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, label, icon }, index) => {
@@ -58,7 +60,7 @@ function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs:
             role="tab"
             aria-selected={selected}
             onPress={open}
-            style={styles.tab}
+            style={[styles.tab, { flexShrink: Number(canWrap[index] || !canWrap.includes(true)) }]}
           >
             <Icon name={selected ? icon : `${icon}-outline`} color={ink} />
             <Text
@@ -86,7 +88,6 @@ const useStyles = themedStyles((palette) => ({
   },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: 60,
     alignItems: 'center',
     gap: 4,

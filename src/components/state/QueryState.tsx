@@ -10,6 +10,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Body } from '../screen/Body';
 import { Loading } from './Loading';
+import { LoadingRows } from './LoadingRows';
 import { Notice } from './Notice';
 
 /** The part of a react-query result that the shared states need. */
@@ -27,8 +28,15 @@ export function nextStep({ error, refetch }: Loadable<unknown>) {
     : { label: t('common.retry'), onPress: refetch };
 }
 
-/** Why there is no data yet: offline, failed or loading. Children are further buttons on failure. */
-export function NoData({ query, children }: { query: Loadable<unknown>; children?: ReactNode }) {
+interface NoDataProps {
+  query: Loadable<unknown>;
+  isList?: boolean;
+  /** Further buttons on failure. */
+  children?: ReactNode;
+}
+
+/** Why there is no data yet: offline, failed or loading. */
+export function NoData({ query, isList, children }: NoDataProps) {
   if (!useOnline()) {
     return (
       <Notice
@@ -39,7 +47,7 @@ export function NoData({ query, children }: { query: Loadable<unknown>; children
       />
     );
   }
-  if (!query.error) return <Loading />;
+  if (!query.error) return isList ? <LoadingRows /> : <Loading />;
   return (
     <Notice
       icon="alert-circle-outline"

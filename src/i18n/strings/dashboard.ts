@@ -45,7 +45,7 @@ export const dashboard = defineStrings({
       andOthers: '%{detail}, and %{count} more',
     },
     search: {
-      placeholder: 'A section, an action or a name',
+      placeholder: 'Section, action or name',
       noMatches: 'Try a section, an action, or the name of a mailbox, domain or database.',
       incomplete: 'Some names could not be searched',
       mailbox: 'Mailbox',

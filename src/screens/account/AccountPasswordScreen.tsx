@@ -48,6 +48,7 @@ export function AccountPasswordScreen({ navigation }: ScreenProps<'AccountPasswo
         control={control}
         name="next"
         label={t('common.password.new')}
+        onGenerated={(password) => form.setValue('again', password, { shouldValidate: true })}
         autoComplete="new-password"
         enterKeyHint="next"
       />

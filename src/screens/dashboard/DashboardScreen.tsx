@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/Section';
 import { NoData, StaleBanner } from '@/components/state/QueryState';
 import { useAccountInfo } from '@/hooks/useAccountInfo';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 
@@ -37,9 +38,9 @@ function Dashboard({ profileId }: { profileId: string }) {
   const online = useOnline();
   const account = useAccountInfo();
   const info = account.data;
-  const { width, height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   // Where room is short, the facts leave the fixed header and scroll with the page.
-  const isRoomy = width / fontScale >= 350 && height / fontScale >= 700;
+  const isRoomy = !useIsNarrow() && height / fontScale >= 700;
 
   // A full account may be unable to sign in to the panel, while FTP still deletes.
   const waysOut = [

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 import { featuresQuery } from '@/stores/accountQueries';
@@ -15,8 +16,7 @@ export function SectionGrid() {
   const navigation = useNavigation();
   const online = useOnline();
   const features = useExtra(featuresQuery);
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = width / fontScale < 340 ? '33.3%' : '25%';
+  const columnWidth = useIsNarrow() ? '33.3%' : '25%';
 
   return (
     <View style={styles.grid}>

@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { AccountInfo } from '@/domain/account';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 import { radius, themedStyles } from '@/theme';
@@ -14,6 +15,7 @@ export function ServerFacts({ info, onGradient }: { info: AccountInfo; onGradien
   const styles = useStyles();
   const navigation = useNavigation();
   const ink = useOnline() ? 'ink' : 'muted';
+  const isNarrow = useIsNarrow();
   const quiet = onGradient ? 'onFill' : 'muted';
   const facts = [
     { label: t('dashboard.ip'), value: info.ip },
@@ -27,10 +29,10 @@ export function ServerFacts({ info, onGradient }: { info: AccountInfo; onGradien
       onPress={() => navigation.navigate('ServerDetails')}
       style={[styles.strip, onGradient && styles.shaded]}
     >
-      <View style={[styles.facts, !onGradient && styles.wrapped]}>
+      <View style={[styles.facts, !isNarrow && styles.line]}>
         {facts.map(({ label, value, style }) => (
-          <View key={label} style={style}>
-            <Text variant="detail" color={quiet}>
+          <View key={label} style={isNarrow ? styles.line : style}>
+            <Text variant="detail" color={quiet} style={styles.label}>
               {label}
             </Text>
             <Text variant="label" color={onGradient ? 'onFill' : ink} numberOfLines={1}>
@@ -56,7 +58,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.well,
   },
   shaded: { backgroundColor: palette.shade },
-  facts: { flex: 1, flexDirection: 'row', justifyContent: 'space-between', columnGap: 12 },
-  wrapped: { flexWrap: 'wrap', rowGap: 6 },
+  facts: { flex: 1, rowGap: 6 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: 12 },
+  label: { flexShrink: 0 },
   yielding: { flexShrink: 1 },
 }));

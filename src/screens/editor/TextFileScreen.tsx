@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen/Screen';
 import { failedWith } from '@/domain/failure';
 import { showName } from '@/domain/remotePath';
 import { useIsMounted } from '@/hooks/useIsMounted';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import { t } from '@/i18n';
@@ -32,6 +33,7 @@ function TextFile({ route, navigation }: ScreenProps<'TextFile'>) {
   const name = showName(path);
   const online = useOnline();
   const isMounted = useIsMounted();
+  const isNarrow = useIsNarrow();
   const file = useTextFile(path);
   const { draft, opening, hasChanges } = file;
   useLeaveGuard(hasChanges);
@@ -71,6 +73,8 @@ function TextFile({ route, navigation }: ScreenProps<'TextFile'>) {
         <Button
           needsServer
           label={t('common.save')}
+          compact={isNarrow}
+          icon={isNarrow ? 'save-outline' : undefined}
           busy={saving.busy}
           disabled={!hasChanges}
           onPress={save}

@@ -23,7 +23,7 @@ export function NoListing({ query }: Pick<Folder, 'query'>) {
   const isAboutFolder = failedWith(query.error, 'notFound', 'notAFolder', 'permissionDenied');
   return (
     <Body onRefresh={query.refetch}>
-      <NoData query={query}>
+      <NoData isList query={query}>
         {!isAboutFolder && (
           <>
             <Button

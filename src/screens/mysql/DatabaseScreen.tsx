@@ -56,7 +56,7 @@ function DatabaseDetails({ name: database, sizeBytes, users }: Database) {
 
   return (
     <>
-      <UsageSummary name={database} usedMB={sizeBytes / BYTES_PER_MB} quotaMB={null} />
+      <UsageSummary name={database} usedMB={sizeBytes / BYTES_PER_MB} />
       <PhpMyAdminButton database={database} />
       <Section title={t('mysql.users.title')}>
         {users.map((user) => (

@@ -108,7 +108,7 @@ export function FreeUpSpaceScreen({ navigation }: ScreenProps<'FreeUpSpace'>) {
       <Screen title={t('space.title')}>
         <Body>
           {quotaBanner}
-          <NoData query={scan} />
+          <NoData isList query={scan} />
         </Body>
       </Screen>
     );

@@ -59,6 +59,13 @@ const useStyles = themedStyles((palette) => ({
   track: { backgroundColor: palette.divider },
   part: { minWidth: 3 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
-  entry: { width: '50%', minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  entry: {
+    minWidth: '50%',
+    paddingRight: 4,
+    minHeight: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
   dot: { width: 8, height: 8, borderRadius: 4 },
 }));

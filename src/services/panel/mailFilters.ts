@@ -7,7 +7,12 @@ import type { PanelClient } from './client';
 import { addressParams } from './mailboxes';
 import { text } from './values';
 
-const ruleRow = z.object({ part: text, match: text, val: text, opt: text });
+const ruleRow = z.object({ part: text, match: text, val: text, opt: text }).transform((rule) => ({
+  part: rule.part.replace(/\$(header_|h_|message_)?|:|foranyaddress /g, ''),
+  comparison: rule.match,
+  value: rule.val,
+  joiner: rule.opt,
+}));
 const actionRow = z.object({ action: text, dest: text });
 const filterRows = z.array(
   z.object({
@@ -17,11 +22,6 @@ const filterRows = z.array(
     actions: z.array(actionRow).default([]),
   }),
 );
-
-function describeRule({ part, match, val, opt }: z.infer<typeof ruleRow>, isLast: boolean) {
-  const subject = part.replace(/\$(header_|h_|message_)?|:|foranyaddress /g, '');
-  return [subject, match, val && `"${val}"`, !isLast && opt].filter(Boolean).join(' ');
-}
 
 function targetsOf({ action, dest }: z.infer<typeof actionRow>, email: string): MailTarget[] {
   if (action === 'finish') return [];
@@ -39,7 +39,7 @@ export async function listMailFilters(panel: PanelClient, email: string): Promis
   return rows.map(({ filtername, enabled, rules, actions }) => ({
     name: filtername,
     enabled: enabled !== '0',
-    condition: rules.map((rule, index) => describeRule(rule, index === rules.length - 1)).join(' '),
+    conditions: rules,
     targets: actions.flatMap((action) => targetsOf(action, email)),
   }));
 }

@@ -20,6 +20,7 @@ import { confirmResponderDeletion } from '../autoResponders/changes';
 import { confirmForwarderDeletion } from '../forwarders/changes';
 import { forwardersFromQuery, mailFiltersQuery, respondersOfQuery } from '../queries';
 import { describeTarget, TargetLines } from '../TargetLines';
+import { describeConditions } from './describeConditions';
 
 const ICONS = {
   forwarders: 'arrow-redo-outline',
@@ -62,10 +63,10 @@ export function MailRules({ email }: { email: string }) {
         kind="filters"
         query={mailFiltersQuery(email)}
         nameOf={({ name }) => name}
-        rowOf={({ name, enabled, condition, targets }) => ({
+        rowOf={({ name, enabled, conditions, targets }) => ({
           title: t('mailboxes.secure.filters.title', { name }),
           badges: enabled ? [] : [{ label: t('mailboxes.secure.filters.off'), tone: 'neutral' }],
-          detail: condition,
+          detail: describeConditions(conditions),
           mono: 'detail',
           children: <TargetLines targets={targets} />,
         })}
