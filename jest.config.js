@@ -15,13 +15,18 @@ const esModules = [
   'react-native-tcp-socket',
 ];
 
-const inNode = (name) => ({
+const swcOptions = { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } };
+
+const createNodeProject = (name) => ({
   displayName: name,
   testEnvironment: 'node',
   roots: [`<rootDir>/test/${name}`],
   moduleNameMapper,
-  transform: { '\\.[mc]?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.[mc]?[jt]sx?$': ['@swc/jest', swcOptions] },
   transformIgnorePatterns: [`/node_modules/(?!(${esModules.join('|')})/)`],
 });
 
-module.exports = { testTimeout: 60_000, projects: [inNode('unit'), inNode('integration')] };
+module.exports = {
+  testTimeout: 60_000,
+  projects: [createNodeProject('unit'), createNodeProject('integration')],
+};

@@ -3,6 +3,10 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { themedStyles, TOUCH_TARGET, usePalette } from '@/theme';
 
+// iOS Smart Punctuation replaces quotes and "--". React Native has no prop that disables it,
+// but this keyboard type does. Android treats it as the default keyboard.
+export const VERBATIM_KEYBOARD_TYPE = 'ascii-capable';
+
 /** Bare text entry. Nearly all that is typed here is a name or an address, so nothing is corrected. */
 export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }) {
   const palette = usePalette();

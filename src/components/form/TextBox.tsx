@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { monospace } from '@/theme';
 
-import { Input } from '../Input';
+import { Input, VERBATIM_KEYBOARD_TYPE } from '../Input';
 import { Text } from '../Text';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
@@ -13,6 +13,7 @@ export interface TextBoxProps extends FieldProps, ComponentProps<typeof Input> {
   suffix?: string;
   /** An icon button inside the box. */
   accessory?: ReactNode;
+  /** For exact values such as paths and commands: a monospace font and no smart punctuation. */
   mono?: boolean;
 }
 
@@ -45,6 +46,7 @@ export function TextBox({
         <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
+          keyboardType={mono || input.secureTextEntry ? VERBATIM_KEYBOARD_TYPE : undefined}
           {...input}
           onFocus={() => setHasFocus(true)}
           onBlur={(event) => {

@@ -70,8 +70,6 @@ function JobForm({ stored }: { stored?: CronLine }) {
         name="command"
         label={t('cron.command')}
         hint={t('cron.commandHint')}
-        // iOS leaves quotes and hyphens alone on this keyboard.
-        keyboardType="ascii-capable"
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
         multiline

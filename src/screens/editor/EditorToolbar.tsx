@@ -3,7 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { Input } from '@/components/Input';
+import { Input, VERBATIM_KEYBOARD_TYPE } from '@/components/Input';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -115,6 +115,7 @@ export function FindBar({ typed, onChange, matches, run }: FindProps) {
           role="searchbox"
           aria-label={t('editor.find')}
           placeholder={t('editor.find')}
+          keyboardType={VERBATIM_KEYBOARD_TYPE}
           enterKeyHint="search"
           submitBehavior="submit"
           value={typed}

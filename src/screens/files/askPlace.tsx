@@ -49,7 +49,7 @@ function PlaceSheet(props: Question & { answer: (done?: true) => void }) {
 
   return (
     <FormSheet {...{ title, subtitle, submitLabel, form }} onClose={() => answer()}>
-      {name && <TextField {...field} name="name" label={name.label} autoFocus={!asksFolder} />}
+      {name && <TextField {...field} mono name="name" label={name.label} autoFocus={!asksFolder} />}
       {asksFolder && (
         <FolderField
           {...field}
