@@ -4,6 +4,7 @@ import { denyList } from '@dev/sandbox/calls/ipDeny';
 import { accessLogs } from '@dev/sandbox/calls/visitors';
 import { realPath, writeTree } from '@dev/sandbox/disk';
 
+import { replaceEditorText } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 async function openStats(app, row, account = 'bakery', seed = {}) {
@@ -93,7 +94,7 @@ test('emergency: a broken .htaccess is found from the error log and repaired', a
   writeTree(bakery, { 'public_html/.htaccess': 'Options -Indexes\nRewriteEngin On\n' });
   await openStats(app, 'Site errors');
   await app.press("Invalid command 'RewriteEngin'");
-  await app.fill('.htaccess', 'RewriteEngine On');
+  await replaceEditorText(app, '.htaccess', 'RewriteEngine On');
   await app.press('Save');
   await expect
     .poll(() => readFileSync(realPath(bakery, 'public_html/.htaccess'), 'utf8'))

@@ -13,3 +13,9 @@ export async function typeAtEnd(app: App, name: string, text: string) {
   await app.field(name).press('ControlOrMeta+End');
   await app.page.keyboard.type(text);
 }
+
+/** Playwright's `fill` sets a DOM selection, which CodeMirror may reset just after focus. */
+export async function replaceEditorText(app: App, fileName: string, text: string) {
+  await app.field(fileName).press('ControlOrMeta+a');
+  await app.page.keyboard.type(text);
+}
