@@ -37,6 +37,8 @@ export async function buildPreview(supabase: LocalSupabase | undefined) {
   const env = {
     EXPO_PUBLIC_SUPABASE_URL: supabase?.url,
     EXPO_PUBLIC_SUPABASE_ANON_KEY: supabase?.key,
+    // In development mode, loading a split chunk without a Metro server reloads the page.
+    EXPO_NO_BUNDLE_SPLITTING: String(developmentMode),
   };
   const stamp = path.join(previewFolder, '.inputs');
   const inputs = digest({ args, env });
