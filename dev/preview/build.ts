@@ -19,7 +19,7 @@ const INPUTS = [
 ];
 
 /** Slower, but React and React Native report misuse only in this mode. */
-export const developmentMode = process.env.HOSTKEEL_BUILD === 'development';
+const developmentMode = process.env.HOSTKEEL_BUILD === 'development';
 
 export const previewFolder = inProject('.cache', developmentMode ? 'preview-dev' : 'preview');
 

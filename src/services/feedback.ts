@@ -9,9 +9,8 @@ export async function sendFeedback({ url, key }: FeedbackSettings, feedback: Fee
   try {
     // Loaded here to keep the SDK out of start-up.
     const { createClient } = await import('@supabase/supabase-js');
-    const { functions } = createClient(url, key, {
-      auth: { persistSession: false, autoRefreshToken: false, detectSessionInUrl: false },
-    });
+    // With `accessToken` set, the SDK creates no auth client. A null token makes it send `key`.
+    const { functions } = createClient(url, key, { accessToken: async () => null });
     const { data } = await functions.invoke<{ stored?: boolean }>('submit-feedback', {
       timeout: TIMEOUT_MS,
       body: {

@@ -38,6 +38,21 @@ test('acceptance 12: feedback is checked, kept while offline, and stored', async
   expect(await storedFeedback(marker)).toMatchObject([row]);
 });
 
+test('feedback can be sent again after an HTTP 429', async ({ app, page, storedFeedback }) => {
+  const message = randomUUID();
+  await page.route('**/submit-feedback', (route) => route.fulfill({ status: 429 }), { times: 1 });
+  await app.open('bakery');
+  await app.section('Feedback');
+  await app.fill('Message', message);
+  await app.press('Send');
+  await app.text('Could not send, try later').waitFor();
+
+  await app.press('Send');
+
+  await expect(app.text('Your feedback was sent')).toBeVisible();
+  expect(await storedFeedback(message)).toHaveLength(1);
+});
+
 test('refused feedback keeps its text, also when reached from Settings', async ({ app, page }) => {
   await page.route('**/submit-feedback', (route) => route.fulfill({ status: 429 }));
   await app.start();

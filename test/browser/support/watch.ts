@@ -1,7 +1,6 @@
 import type { BrowserContext, Request } from '@playwright/test';
 
 import { announcedSupabase } from '@dev/localSupabase';
-import { developmentMode } from '@dev/preview/build';
 import type { Preview } from '@dev/preview/server';
 import type { Sandbox } from '@dev/sandbox';
 import { undocumentedRequests } from '@test/support/evidence';
@@ -29,7 +28,7 @@ export type Watch = ReturnType<typeof startWatch>;
 export function startWatch(context: BrowserContext, sandbox: Sandbox, preview: Preview) {
   const firstSecrets = secretsOf(sandbox);
   const expected = [...NOT_OURS];
-  const complaints: string[] = [];
+  const violations: string[] = [];
   const exposed: string[] = [];
 
   function noteUrl(address: string, request?: Request) {
@@ -40,20 +39,18 @@ export function startWatch(context: BrowserContext, sandbox: Sandbox, preview: P
     const known =
       [preview.url, announcedSupabase()?.url].includes(origin) ||
       (/(^|\.)localhost$|^127\.0\.0\.\d$/.test(hostname) && ports.includes(Number(port)));
-    if (protocol.startsWith('http') && !known) complaints.push(`Request to ${address}`);
+    if (protocol.startsWith('http') && !known) violations.push(`Request to ${address}`);
   }
 
   context.on('request', (request) => noteUrl(request.url(), request));
   context.on('page', (page) => page.on('websocket', (socket) => noteUrl(socket.url())));
   context.on('weberror', (event) =>
-    complaints.push(`Uncaught ${event.error().stack || event.error()}`),
+    violations.push(`Uncaught ${event.error().stack || event.error()}`),
   );
   context.on('console', (message) => {
     const line = `console.${message.type()}: ${message.text()}`;
     exposed.push(line);
-    if (message.type() === 'error' || (developmentMode && message.type() === 'warning')) {
-      complaints.push(line);
-    }
+    if (['error', 'warning'].includes(message.type())) violations.push(line);
   });
 
   return {
@@ -65,7 +62,7 @@ export function startWatch(context: BrowserContext, sandbox: Sandbox, preview: P
       const stored = (await app?.evaluate(() => Object.entries(localStorage))) ?? [];
       const secrets = [...firstSecrets, ...secretsOf(sandbox)];
       return [
-        ...new Set(complaints.filter((text) => !expected.some((pattern) => pattern.test(text)))),
+        ...new Set(violations.filter((text) => !expected.some((pattern) => pattern.test(text)))),
         ...[...exposed, ...stored.map((item) => `localStorage ${item.join(' = ')}`)]
           .filter((text) => secrets.some((secret) => text.includes(secret)))
           .map((text) => `Secret in ${text}`),
