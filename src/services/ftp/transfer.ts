@@ -18,6 +18,8 @@ const WRITE_BYTES = 64 * 1024;
 const DRAIN_TIMEOUT_MS = 60_000;
 // A server that drops a data connection explains itself on the control connection at once.
 const EXPLANATION_TIMEOUT_MS = 5000;
+// Pure-FTPd replies 425 when two sessions bind the same passive port at the same moment.
+const MAX_CONNECT_ATTEMPTS = 3;
 
 export interface Transfer {
   session: Session;
@@ -43,6 +45,16 @@ function explain(reply: Reply, { mode, path }: Transfer, connected: boolean): Fa
     : refusal(reply, path);
 }
 
+const isDataConnectionError = (error: unknown) =>
+  failedWith(
+    error,
+    'connectionLost',
+    'tlsFailed',
+    'portClosed',
+    'unreachable',
+    'passiveDataFailed',
+  );
+
 async function sendCommand(transfer: Transfer, inStep: (reply: Reply) => boolean): Promise<Reply> {
   const { session, command, offset } = transfer;
   const restart = offset ? await session.control.send(`REST ${offset}`) : null;
@@ -51,14 +63,15 @@ async function sendCommand(transfer: Transfer, inStep: (reply: Reply) => boolean
 }
 
 /** Succeeds only when the data has ended and the server has confirmed it, in either order. */
-async function run(
+async function runTransfer(
   transfer: Transfer,
   confirmationMs: number,
   move: (data: Socket, watchdog: Watchdog) => Promise<void>,
+  attempt = 1,
 ): Promise<Reply> {
   const { session, mode, signal } = transfer;
   const { control } = session;
-  const state = { connected: false, handedOn: false, answered: false };
+  const state = { commandSent: false, connected: false, handedOn: false, answered: false };
   const watchdog = createWatchdog(DATA_TIMEOUT_MS, () =>
     state.connected ? control.failure('timeout') : mode.failure(),
   );
@@ -66,7 +79,10 @@ async function run(
   let start = () => {};
   const confirmed = new Promise<Reply>((resolve) => {
     const inStep = (reply: Reply) => (state.handedOn ? isSuccess(reply) : reply.code !== 421);
-    start = () => resolve(sendCommand(transfer, inStep));
+    start = () => {
+      state.commandSent = true;
+      resolve(sendCommand(transfer, inStep));
+    };
   }).then((reply) => {
     state.answered = true;
     if (isSuccess(reply)) return reply;
@@ -85,7 +101,7 @@ async function run(
   }
 
   async function awaitExplanation(error: unknown): Promise<never> {
-    if (!failedWith(error, 'connectionLost', 'tlsFailed', 'portClosed', 'unreachable')) throw error;
+    if (!state.commandSent || !isDataConnectionError(error)) throw error;
     const unexplained = state.connected ? control.failure('connectionLost') : mode.failure();
     await withDeadline(confirmed, EXPLANATION_TIMEOUT_MS, () => unexplained);
     throw unexplained;
@@ -104,16 +120,21 @@ async function run(
     return await watchdog.guard(
       withDeadline(confirmed, confirmationMs, () => control.failure('timeout')),
     );
+  } catch (error) {
+    // The server has answered and no data has moved, so the command is safe to repeat.
+    const isRetryable = state.answered && failedWith(error, 'passiveDataFailed');
+    if (!isRetryable || attempt === MAX_CONNECT_ATTEMPTS) throw error;
   } finally {
     signal?.removeEventListener('abort', cancel);
     cancel();
     // ABOR is answered in too many ways to be sure of staying in step.
     if (!state.answered) control.close();
   }
+  return runTransfer(transfer, confirmationMs, move, attempt + 1);
 }
 
 export const receive = (transfer: Transfer, sink: ByteSink) =>
-  run(transfer, REPLY_TIMEOUT_MS, async (data, watchdog) => {
+  runTransfer(transfer, REPLY_TIMEOUT_MS, async (data, watchdog) => {
     await eachChunk(data, async (chunk) => {
       watchdog.pause();
       await sink.write(chunk);
@@ -124,7 +145,7 @@ export const receive = (transfer: Transfer, sink: ByteSink) =>
   });
 
 export const transmit = (transfer: Transfer, source: ByteSource) =>
-  run(transfer, DRAIN_TIMEOUT_MS, async (data, watchdog) => {
+  runTransfer(transfer, DRAIN_TIMEOUT_MS, async (data, watchdog) => {
     // Closing with unread TLS tickets would reset the connection and lose the file's end.
     data.read().catch(() => {});
     await eachChunk(source, async (chunk) => {
