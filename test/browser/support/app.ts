@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import type { Profile } from '@/domain/profile';
 import type { Language } from '@/i18n';
@@ -18,6 +18,15 @@ export interface Seed extends Partial<Profile> {
   pinned?: boolean;
   language?: Language;
 }
+
+const abortRequest = (route: Route) => route.abort('internetdisconnected');
+
+/** NetInfo reads `navigator.onLine` on each `change` event of `navigator.connection`. */
+const reportConnectivity = (page: Page, isOnline: boolean) =>
+  page.evaluate((value) => {
+    Object.defineProperty(navigator, 'onLine', { value, configurable: true });
+    navigator.connection.dispatchEvent(new Event('change'));
+  }, isOnline);
 
 export type App = ReturnType<typeof createApp>;
 
@@ -82,11 +91,16 @@ export function createApp(page: Page, sandbox: Sandbox, preview: Preview, langua
 
     /** Airplane mode. The page cannot be reloaded while it is on. */
     async setOffline(offline: boolean) {
-      preview.setOnline(!offline);
-      await page.context().setOffline(offline);
-      await page.waitForFunction((online) => navigator.onLine === online, !offline);
-      // NetInfo listens for this event alone, and Chromium does not always send it.
-      await page.evaluate(`navigator.connection.dispatchEvent(new Event('change'))`);
+      // Chromium's offline emulation would stall the bridge's WebSocket instead of closing it.
+      if (offline) {
+        await reportConnectivity(page, false);
+        await page.context().route('**', abortRequest);
+        preview.setOnline(false);
+      } else {
+        preview.setOnline(true);
+        await page.context().unroute('**', abortRequest);
+        await reportConnectivity(page, true);
+      }
     },
   };
 }
