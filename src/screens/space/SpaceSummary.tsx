@@ -61,7 +61,7 @@ const useStyles = themedStyles((palette) => ({
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
   entry: {
     minWidth: '50%',
-    paddingRight: 12,
+    paddingRight: 4,
     minHeight: 20,
     flexDirection: 'row',
     alignItems: 'center',
